@@ -1,0 +1,1 @@
+"""Development tooling. The server package never imports it."""

@@ -1,0 +1,1 @@
+"""What participants have done by the time the demo opens, one module per feature."""

@@ -1,0 +1,15 @@
+"""Settings for `gunicorn wsgi:app`."""
+
+import os
+
+bind = os.environ.get("BIND_ADDRESS", "127.0.0.1:8000")
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+# gevent must patch the standard library before psycopg is imported, so `preload_app` stays off.
+worker_class = "gevent"
+worker_connections = 10_000
+graceful_timeout = 5
+# With the defaults, a burst of connections is partly dropped and spread unevenly over workers.
+keepalive = 75
+backlog = 4096
+reuse_port = True
+control_socket_disable = True

@@ -1,0 +1,79 @@
+"""Sign-in with a one-time code."""
+
+import hmac
+import secrets
+from datetime import timedelta
+
+from sqlalchemy import delete, select
+
+from health_summit.accounts.models import SignInCode, User
+from health_summit.core.clock import get_now
+from health_summit.core.hashing import compute_keyed_hash
+from health_summit.core.mail import send_mail_after_commit
+from health_summit.core.transaction import commit_transaction
+from health_summit.errors import ForbiddenError, UnauthorizedError
+from health_summit.extensions import db
+
+CODE_LIFETIME = timedelta(minutes=10)
+MAX_FAILED_ATTEMPTS = 5
+
+
+def get_registered_user(email: str) -> User:
+    """Return the user who may sign in with `email`, or raise `ForbiddenError`."""
+    user = db.session.scalar(select(User).where(User.email == email))
+    if user is None:
+        raise ForbiddenError("not_registered", "Not registered for this event")
+    if not user.is_active:
+        raise ForbiddenError("account_suspended", "This account is suspended.")
+    return user
+
+
+def send_sign_in_code(email: str) -> None:
+    """Mail a new code to `email`. Earlier codes stay valid, because mail can arrive late."""
+    user = get_registered_user(email)
+    code = f"{secrets.randbelow(1_000_000):06d}"
+    db.session.add(
+        SignInCode(
+            user_id=user.id,
+            code_hash=hash_code(user, code),
+            expires_at=get_now() + CODE_LIFETIME,
+        )
+    )
+    send_mail_after_commit(
+        email,
+        f"{code} is your Health Summit code",
+        f"Your sign-in code is {code}.\n\n"
+        "It works once and expires in 10 minutes. If you did not ask for it, ignore this e-mail.",
+    )
+
+
+def redeem_sign_in_code(email: str, code: str) -> User:
+    """Return the owner of `email` if `code` is valid, and invalidate all their codes."""
+    user = get_registered_user(email)
+    valid_codes = db.session.scalars(
+        select(SignInCode)
+        .where(
+            SignInCode.user_id == user.id,
+            SignInCode.expires_at > get_now(),
+            SignInCode.failed_attempt_count < MAX_FAILED_ATTEMPTS,
+        )
+        .order_by(SignInCode.id)
+        .with_for_update()
+    ).all()
+    if not valid_codes:
+        raise UnauthorizedError("code_expired", "No valid code exists; request a new one.")
+
+    code_hash = hash_code(user, code)
+    if not any(hmac.compare_digest(stored.code_hash, code_hash) for stored in valid_codes):
+        for stored in valid_codes:
+            stored.failed_attempt_count += 1
+        # The error response would roll the attempt count back.
+        commit_transaction()
+        raise UnauthorizedError("code_incorrect", "The code is incorrect.")
+
+    db.session.execute(delete(SignInCode).where(SignInCode.user_id == user.id))
+    return user
+
+
+def hash_code(user: User, code: str) -> str:
+    return compute_keyed_hash(f"{user.id}:{code}")

@@ -1,0 +1,6 @@
+"""Signals through which other features react to account changes, in the same transaction."""
+
+from blinker import Namespace
+
+# Sent with the `User` as sender, before the profile is erased.
+user_deleting = Namespace().signal("user_deleting")

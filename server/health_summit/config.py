@@ -1,0 +1,70 @@
+"""Builds the Flask configuration from environment variables."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from typing import Any
+
+from jwt import Key
+from redis import BlockingConnectionPool
+from sqlalchemy import make_url
+
+REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MAIL_SERVER", "MAIL_SENDER")
+MIN_SECRET_KEY_LENGTH = 32
+MAX_JSON_BYTES = 256 * 1024
+
+
+class ConfigurationError(Exception):
+    """An environment variable is missing or invalid."""
+
+
+def load_production_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    """Return the configuration for `environment`, which must hold every required variable."""
+    missing_names = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
+    if missing_names:
+        raise ConfigurationError(f"Missing environment variables: {', '.join(missing_names)}.")
+    if len(environment["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
+        raise ConfigurationError(f"SECRET_KEY is under {MIN_SECRET_KEY_LENGTH} characters long.")
+    return build_config(environment)
+
+
+def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    """Return the configuration for `environment`. Without REDIS_URL, transports are in memory."""
+    redis_url = environment.get("REDIS_URL")
+    mail_security = environment.get("MAIL_SECURITY", "starttls")
+    if mail_security not in ("starttls", "tls", "none"):
+        raise ConfigurationError(f"MAIL_SECURITY={mail_security!r} is not starttls, tls or none.")
+    database_url = make_url(environment["DATABASE_URL"]).set(drivername="postgresql+psycopg")
+
+    return {
+        "SECRET_KEY": environment["SECRET_KEY"],
+        "SENTRY_DSN": environment.get("SENTRY_DSN"),
+        "REDIS_URL": redis_url,
+        "CORS_ORIGINS": [],
+        "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
+        "API_TITLE": "Health Summit API",
+        "API_VERSION": "1",
+        "OPENAPI_VERSION": "3.1.0",
+        "SQLALCHEMY_DATABASE_URI": database_url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": int(environment.get("DATABASE_POOL_SIZE", "10")),
+            "max_overflow": 0,
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC"},
+        },
+        "JWT_SECRET_KEY": Key.load(environment["SECRET_KEY"], "HS256"),
+        "JWT_ACCESS_TOKEN_EXPIRES": timedelta(days=365),
+        "MAIL_SERVER": environment.get("MAIL_SERVER"),
+        "MAIL_PORT": int(environment.get("MAIL_PORT", "587")),
+        "MAIL_USE_TLS": mail_security == "starttls",
+        "MAIL_USE_SSL": mail_security == "tls",
+        "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
+        "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
+        "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
+        "RATELIMIT_STORAGE_URI": redis_url or "memory://",
+        # The default pool raises above 100 connections instead of waiting for a free one.
+        "RATELIMIT_STORAGE_OPTIONS": (
+            {"connection_pool": BlockingConnectionPool.from_url(redis_url)} if redis_url else {}
+        ),
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "CELERY": {"broker_url": redis_url or "memory://", "task_ignore_result": True},
+    }

@@ -1,0 +1,102 @@
+"""Caches the lists that are equal for every user, as gzip bytes keyed by a version row."""
+
+import gzip
+import json
+from collections import defaultdict
+from collections.abc import Callable
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import partial
+from threading import Lock
+from uuid import UUID, uuid4
+
+from flask import Response, request
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Mapped, mapped_column
+
+from health_summit.core.models import Base
+from health_summit.core.transaction import run_before_commit
+from health_summit.extensions import db
+from health_summit.realtime.emit import GENERAL_ROOM, emit_after_commit
+
+
+class SharedList(StrEnum):
+    """Each value is also the app's query key for the list."""
+
+    EVENT = "event"
+    CATEGORIES = "categories"
+    SESSIONS = "sessions"
+    EXHIBITORS = "exhibitors"
+    DIRECTORY = "directory"
+
+
+class ListVersion(Base):
+    __tablename__ = "list_versions"
+
+    name: Mapped[SharedList] = mapped_column(primary_key=True)
+    version: Mapped[UUID]
+
+
+@dataclass(frozen=True)
+class CachedBody:
+    version: UUID
+    gzip_bytes: bytes
+
+
+cached_bodies: dict[SharedList, CachedBody] = {}
+rebuild_locks: defaultdict[SharedList, Lock] = defaultdict(Lock)
+
+
+def get_list_version(name: SharedList) -> UUID:
+    """Return the current version of list `name`, which changes with every invalidation."""
+    version = db.session.scalar(select(ListVersion.version).where(ListVersion.name == name))
+    return version or replace_list_version(name)
+
+
+def replace_list_version(name: SharedList) -> UUID:
+    version = uuid4()
+    db.session.execute(
+        insert(ListVersion)
+        .values(name=name, version=version)
+        .on_conflict_do_update(index_elements=[ListVersion.name], set_={"version": version})
+    )
+    return version
+
+
+def invalidate_list(name: SharedList) -> None:
+    """Mark list `name` as changed by the current transaction."""
+    # Deferred, so that version rows are locked briefly and in one order.
+    run_before_commit(f"list:{name}", partial(publish_list_change, name))
+
+
+def publish_list_change(name: SharedList) -> None:
+    replace_list_version(name)
+    # The directory changes with every profile, too often to announce to every client.
+    if name is not SharedList.DIRECTORY:
+        emit_after_commit("list:changed", {"name": name}, GENERAL_ROOM)
+
+
+def build_list_response(name: SharedList, serialize: Callable[[], object]) -> Response:
+    """Return list `name` with an ETag. `serialize` runs only after the list has changed."""
+    version = get_list_version(name)
+    response = Response(mimetype="application/json")
+    response.set_etag(version.hex, weak=True)
+    response.headers["Cache-Control"] = "private, no-cache"
+    response.headers["Vary"] = "Accept-Encoding"
+    if request.if_none_match.contains_weak(version.hex):
+        response.status_code = 304
+        return response
+
+    with rebuild_locks[name]:
+        body = cached_bodies.get(name)
+        if body is None or body.version != version:
+            json_bytes = json.dumps(serialize(), separators=(",", ":")).encode()
+            body = cached_bodies[name] = CachedBody(version, gzip.compress(json_bytes, 5))
+
+    if request.accept_encodings["gzip"]:
+        response.content_encoding = "gzip"
+        response.set_data(body.gzip_bytes)
+    else:
+        response.set_data(gzip.decompress(body.gzip_bytes))
+    return response

@@ -1,0 +1,1 @@
+"""Event details and categories."""

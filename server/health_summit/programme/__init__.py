@@ -1,0 +1,1 @@
+"""Sessions, speakers and personal schedules."""

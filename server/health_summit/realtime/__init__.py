@@ -1,0 +1,1 @@
+"""The Socket.IO transport: authentication, rooms and event delivery."""

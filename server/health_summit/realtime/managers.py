@@ -1,0 +1,78 @@
+"""Socket.IO client managers."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from threading import BoundedSemaphore
+from typing import Any
+
+from socketio import Manager, RedisManager
+
+REVOKED_EVENT = "auth:revoked"
+SYNC_REQUIRED_EVENT = "sync:required"
+MAX_CONCURRENT_PUBLISHES = 20
+
+
+class RoomManager(Manager):  # type: ignore[misc]
+    """Indexes rooms by client, and disconnects the recipients of `REVOKED_EVENT`.
+
+    The base class scans every room on each disconnect, which is quadratic when all clients
+    reconnect at once.
+    """
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.rooms_by_client: defaultdict[str, set[str | None]] = defaultdict(set)
+
+    def basic_enter_room(
+        self, sid: str, namespace: str, room: str | None, eio_sid: str | None = None
+    ) -> None:
+        super().basic_enter_room(sid, namespace, room, eio_sid=eio_sid)
+        self.rooms_by_client[sid].add(room)
+
+    def basic_leave_room(self, sid: str, namespace: str, room: str | None) -> None:
+        super().basic_leave_room(sid, namespace, room)
+        self.rooms_by_client.get(sid, set()).discard(room)
+
+    def get_rooms(self, sid: str, namespace: str) -> list[str]:
+        return [room for room in self.rooms_by_client.get(sid, ()) if room is not None]
+
+    def basic_disconnect(self, sid: str, namespace: str, **kwargs: Any) -> None:
+        for room in self.rooms_by_client.pop(sid, ()):
+            super().basic_leave_room(sid, namespace, room)
+        self.callbacks.pop(sid, None)
+        for pending_clients in (self.pending_connect, self.pending_disconnect):
+            if sid in pending_clients.get(namespace, ()):
+                pending_clients[namespace].remove(sid)
+
+    def emit(self, event: str, data: Any, namespace: str, room: Any = None, **kwargs: Any) -> None:
+        super().emit(event, data, namespace, room=room, **kwargs)
+        if event == REVOKED_EVENT:
+            for sid, _eio_sid in list(self.get_participants(namespace, room)):
+                self.server.disconnect(sid, namespace=namespace, ignore_queue=True)
+
+
+class RedisRoomManager(RedisManager, RoomManager):  # type: ignore[misc]
+    """A `RoomManager` that shares events between processes through Redis."""
+
+    def __init__(self, url: str) -> None:
+        RedisManager.__init__(self, url)
+        self.publish_semaphore = BoundedSemaphore(MAX_CONCURRENT_PUBLISHES)
+
+    def _publish(self, data: Any) -> Any:
+        # Past 100 connections redis-py raises, and the base class then drops its own listener.
+        with self.publish_semaphore:
+            return super()._publish(data)
+
+    def _redis_connect(self) -> None:
+        super()._redis_connect()
+        self.pubsub.ignore_subscribe_messages = False
+
+    def _redis_listen_with_retries(self) -> Iterator[dict[str, Any]]:
+        has_subscribed = False
+        for message in super()._redis_listen_with_retries():
+            if message["type"] == "subscribe":
+                # Redis replays nothing, so local clients must fetch what they missed.
+                if has_subscribed:
+                    self.emit(SYNC_REQUIRED_EVENT, {}, namespace="/", ignore_queue=True)
+                has_subscribed = True
+            yield message

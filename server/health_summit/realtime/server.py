@@ -1,0 +1,33 @@
+"""Binds Socket.IO to the application."""
+
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIEnvironment
+
+from flask import Flask
+
+from health_summit.config import MAX_JSON_BYTES
+from health_summit.extensions import socketio
+from health_summit.realtime.managers import RedisRoomManager, RoomManager
+
+
+def init_socketio(app: Flask) -> None:
+    redis_url = app.config["REDIS_URL"]
+    socketio.init_app(
+        app,
+        client_manager=RedisRoomManager(redis_url) if redis_url else RoomManager(),
+        async_mode=app.config.get("SOCKETIO_ASYNC_MODE", "gevent"),
+        transports=["websocket"],
+        max_http_buffer_size=MAX_JSON_BYTES,
+        # A socket authenticates with a bearer token, never a cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+    )
+    socketio_middleware = app.wsgi_app
+
+    def serve_without_deflate(
+        environ: WSGIEnvironment, start_response: StartResponse
+    ) -> Iterable[bytes]:
+        # Per-message deflate more than doubles the memory per socket.
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return socketio_middleware(environ, start_response)
+
+    app.wsgi_app = serve_without_deflate  # type: ignore[method-assign]

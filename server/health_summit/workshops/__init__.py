@@ -1,0 +1,1 @@
+"""Workshop seats and waitlists."""

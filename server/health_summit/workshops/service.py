@@ -1,0 +1,121 @@
+"""Reserving, cancelling and queueing for workshop seats."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Row, delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from health_summit.accounts.models import User
+from health_summit.accounts.signals import user_deleting
+from health_summit.core.clock import get_now
+from health_summit.core.queries import get_or_raise
+from health_summit.errors import ConflictError
+from health_summit.extensions import db
+from health_summit.notifications.models import NotificationKind
+from health_summit.notifications.service import notify_users
+from health_summit.programme.models import Session, SessionType
+from health_summit.programme.service import emit_schedule_change, remove_schedule_item
+from health_summit.workshops import seats, waitlist
+from health_summit.workshops.models import Reservation, WaitlistEntry
+
+
+def list_seat_counts() -> Sequence[Row[UUID, int]]:
+    return db.session.execute(
+        select(Session.id.label("session_id"), Session.reserved_count).where(
+            Session.type == SessionType.WORKSHOP
+        )
+    ).all()
+
+
+def reserve_seat(user: User, session_id: UUID) -> Reservation:
+    """Return the confirmed reservation of `user` in `session_id`, creating it if necessary."""
+    session = get_or_raise(Session, session_id)
+    # A full workshop is refused without the lock, so a rush for its seats forms no queue.
+    if seats.has_free_seat(session):
+        seats.lock_seats()
+    if reservation := seats.find_reservation(user.id, session_id):
+        return reservation
+    require_open_workshop(session)
+    if not seats.has_free_seat(session):
+        raise seats.WorkshopFullError
+    if overlapping := seats.find_overlapping_reservation(user.id, session):
+        raise ConflictError(
+            "workshop_overlap",
+            f"The user holds a seat in the overlapping session {overlapping.session_id}.",
+            details={"title": overlapping.session.title},
+        )
+    return seats.allocate_seat(user.id, session)
+
+
+def cancel_reservation(user: User, session_id: UUID) -> None:
+    seats.lock_seats()
+    session = get_or_raise(Session, session_id)
+    if reservation := seats.find_reservation(user.id, session_id):
+        if session.start <= get_now():
+            raise ConflictError("cancellation_closed", "The workshop has started.")
+        release_reservation(reservation)
+
+
+def release_seat(session_id: UUID, user_id: UUID) -> None:
+    """Release the seat of `user_id` on an organizer's behalf, and notify the user."""
+    seats.lock_seats()
+    if reservation := seats.find_reservation(user_id, session_id):
+        release_reservation(reservation)
+        emit_schedule_change(user_id)
+        notify_users(
+            [reservation.user],
+            NotificationKind.SEAT,
+            f"Seat released: {reservation.session.title}",
+            "The organizers released your seat in this workshop.",
+            session_id=session_id,
+            send_email=True,
+        )
+
+
+def release_reservation(reservation: Reservation) -> None:
+    seats.deallocate_seat(reservation)
+    remove_schedule_item(reservation.user_id, reservation.session_id)
+    waitlist.promote_waiting_users()
+
+
+def join_waitlist(user: User, session_id: UUID) -> None:
+    """Queue `user` for `session_id`. If a seat is free meanwhile, they get it at once."""
+    seats.lock_seats()
+    require_open_workshop(get_or_raise(Session, session_id))
+    if seats.find_reservation(user.id, session_id):
+        return
+    db.session.execute(
+        insert(WaitlistEntry)
+        .values(user_id=user.id, session_id=session_id)
+        .on_conflict_do_nothing()
+    )
+    waitlist.promote_waiting_users()
+
+
+def leave_waitlist(user: User, session_id: UUID) -> None:
+    seats.lock_seats()
+    db.session.execute(delete(WaitlistEntry).filter_by(user_id=user.id, session_id=session_id))
+    waitlist.emit_position_change(session_id)
+
+
+def require_open_workshop(session: Session) -> None:
+    if session.type is not SessionType.WORKSHOP:
+        raise ConflictError("not_a_workshop", f"Session {session.id} is not a workshop.")
+    if session.is_cancelled:
+        raise ConflictError("session_cancelled", f"Session {session.id} is cancelled.")
+    if session.start <= get_now():
+        raise ConflictError("reservation_closed", "The workshop has started.")
+
+
+@user_deleting.connect
+def release_future_seats(user: User) -> None:
+    seats.lock_seats()
+    db.session.execute(delete(WaitlistEntry).filter_by(user_id=user.id))
+    future_reservations = db.session.scalars(
+        select(Reservation)
+        .join(Session)
+        .where(Reservation.user_id == user.id, seats.IS_CONFIRMED, Session.start > get_now())
+    ).all()
+    for reservation in future_reservations:
+        release_reservation(reservation)

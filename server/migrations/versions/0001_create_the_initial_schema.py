@@ -1,0 +1,387 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    # The exclusion constraints compare UUIDs in a GiST index.
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
+        sa.UniqueConstraint("name", name=op.f("uq_categories_name")),
+    )
+    op.create_table(
+        "deleted_emails",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_deleted_emails")),
+    )
+    op.create_table(
+        "event",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("second_day", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.Column("venue_name", sa.Text(), nullable=False),
+        sa.Column("venue_address", sa.Text(), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=True),
+        sa.Column("longitude", sa.Double(), nullable=True),
+        sa.Column("meeting_points", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("support_email", sa.Text(), nullable=False),
+        sa.Column("code_of_conduct", sa.Text(), nullable=False),
+        sa.Column("privacy_text", sa.Text(), nullable=False),
+        sa.CheckConstraint("first_day < second_day", name=op.f("ck_event_days_ordered")),
+        sa.CheckConstraint("id = 1", name=op.f("ck_event_single_row")),
+        sa.CheckConstraint("opens_at < closes_at", name=op.f("ck_event_hours_ordered")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event")),
+    )
+    op.create_table(
+        "list_versions",
+        sa.Column(
+            "name",
+            sa.Enum(
+                "event",
+                "categories",
+                "sessions",
+                "exhibitors",
+                "directory",
+                name="sharedlist",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_list_versions")),
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("day", sa.Integer(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("room", sa.Text(), nullable=False),
+        sa.Column("track", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "talk",
+                "panel",
+                "workshop",
+                "break",
+                name="sessiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("scheduled", "cancelled", name="sessionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column("reserved_count", sa.Integer(), nullable=False),
+        sa.Column("previous_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_room", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(type = 'workshop') = (capacity IS NOT NULL)",
+            name=op.f("ck_sessions_workshop_capacity"),
+        ),
+        sa.CheckConstraint("day IN (1, 2)", name=op.f("ck_sessions_day_valid")),
+        sa.CheckConstraint(
+            "reserved_count BETWEEN 0 AND coalesce(capacity, 0)",
+            name=op.f("ck_sessions_seat_count"),
+        ),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_sessions_interval_ordered")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_sessions_external_id")),
+    )
+    op.create_table(
+        "exhibitors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("stand", sa.Text(), nullable=False),
+        sa.Column("category_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("products", sa.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["logo_id"], ["media.id"], name=op.f("fk_exhibitors_logo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exhibitors")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("company", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "attendee",
+                "speaker",
+                "exhibitor",
+                "organizer",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("exhibitor_id", sa.Uuid(), nullable=True),
+        sa.Column("offer_category_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("seek_category_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("networking_opt_in", sa.Boolean(), nullable=False),
+        sa.Column("share_email_with_exhibitors", sa.Boolean(), nullable=False),
+        sa.Column("badge_code", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("onboarded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("email = btrim(email)", name=op.f("ck_users_email_trimmed")),
+        sa.ForeignKeyConstraint(
+            ["exhibitor_id"],
+            ["exhibitors.id"],
+            name=op.f("fk_users_exhibitor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["media.id"], name=op.f("fk_users_photo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("badge_code", name=op.f("uq_users_badge_code")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_exhibitor_id"), "users", ["exhibitor_id"], unique=False)
+    op.create_index(op.f("ix_users_photo_id"), "users", ["photo_id"], unique=False)
+    op.create_table(
+        "access_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_access_tokens_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_access_tokens")),
+    )
+    op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "audience",
+            sa.Enum("all", "role", "user", name="audience", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "reminder",
+                "announcement",
+                "programme_change",
+                "seat",
+                "meeting",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_notifications_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
+        "reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "confirmed", "cancelled", name="reservationstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("during", postgresql.TSTZRANGE(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("user_id"), "="),
+            (sa.column("during"), "&&"),
+            where=sa.text("status = 'confirmed'"),
+            using="gist",
+            name="ex_reservations_overlap",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_reservations_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reservations_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reservations")),
+    )
+    op.create_index(
+        op.f("ix_reservations_session_id"), "reservations", ["session_id"], unique=False
+    )
+    op.create_index(op.f("ix_reservations_user_id"), "reservations", ["user_id"], unique=False)
+    op.create_table(
+        "retired_badge_codes",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("retired_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_retired_badge_codes_user_id")
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_retired_badge_codes")),
+    )
+    op.create_index(
+        op.f("ix_retired_badge_codes_user_id"), "retired_badge_codes", ["user_id"], unique=False
+    )
+    op.create_table(
+        "schedule_items",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_schedule_items_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_schedule_items_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "session_id", name=op.f("pk_schedule_items")),
+    )
+    op.create_index(
+        op.f("ix_schedule_items_session_id"), "schedule_items", ["session_id"], unique=False
+    )
+    op.create_table(
+        "session_speakers",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_session_speakers_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_session_speakers_user_id")
+        ),
+        sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_session_speakers")),
+    )
+    op.create_index(
+        op.f("ix_session_speakers_user_id"), "session_speakers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_in_codes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_user_id"), "sign_in_codes", ["user_id"], unique=False)
+    op.create_table(
+        "waitlist_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_waitlist_entries_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_waitlist_entries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waitlist_entries")),
+        sa.UniqueConstraint(
+            "session_id", "user_id", name=op.f("uq_waitlist_entries_session_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_user_id"), "waitlist_entries", ["user_id"], unique=False
+    )
+    # Added last, because users and media reference each other.
+    op.create_foreign_key("fk_media_owner_id", "media", "users", ["owner_id"], ["id"])
+
+
+def downgrade() -> None:
+    op.drop_constraint("fk_media_owner_id", "media")
+    op.drop_index(op.f("ix_waitlist_entries_user_id"), table_name="waitlist_entries")
+    op.drop_table("waitlist_entries")
+    op.drop_index(op.f("ix_sign_in_codes_user_id"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_session_speakers_user_id"), table_name="session_speakers")
+    op.drop_table("session_speakers")
+    op.drop_index(op.f("ix_schedule_items_session_id"), table_name="schedule_items")
+    op.drop_table("schedule_items")
+    op.drop_index(op.f("ix_retired_badge_codes_user_id"), table_name="retired_badge_codes")
+    op.drop_table("retired_badge_codes")
+    op.drop_index(op.f("ix_reservations_user_id"), table_name="reservations")
+    op.drop_index(op.f("ix_reservations_session_id"), table_name="reservations")
+    op.drop_table("reservations")
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")
+    op.drop_table("access_tokens")
+    op.drop_index(op.f("ix_users_photo_id"), table_name="users")
+    op.drop_index(op.f("ix_users_exhibitor_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("exhibitors")
+    op.drop_table("sessions")
+    op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_table("list_versions")
+    op.drop_table("event")
+    op.drop_table("deleted_emails")
+    op.drop_table("categories")
