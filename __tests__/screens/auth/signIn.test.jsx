@@ -1,0 +1,46 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createErrorResponse } from '../../support/fakeApi';
+import { advanceTime, renderApp } from '../../support/renderApp';
+
+async function submitEmail(email) {
+  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+  await advanceTime();
+}
+
+test('a malformed e-mail is refused without a request', async () => {
+  const { requests } = await renderApp({ user: null });
+
+  await submitEmail('maya');
+
+  expect(screen.getByText(/Enter an e-mail address/)).toBeOnTheScreen();
+  expect(requests.map(request => request.operation)).toEqual(['GET /event']);
+});
+
+test('a refusal by the server is shown beside the field', async () => {
+  const responses = {
+    'POST /auth/request': createErrorResponse(403, 'not_registered'),
+  };
+  await renderApp({ user: null, responses });
+
+  await submitEmail('maya@example.org');
+
+  expect(screen.getByText('Not registered for this event')).toBeOnTheScreen();
+});
+
+test('a pasted code is submitted without its separator', async () => {
+  const responses = {
+    'POST /auth/verify': createErrorResponse(401, 'code_incorrect'),
+  };
+  const { requests } = await renderApp({ user: null, responses });
+  await submitEmail('maya@example.org');
+
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), '481 902');
+  await advanceTime();
+
+  expect(requests.at(-1).body).toEqual({
+    email: 'maya@example.org',
+    code: '481902',
+  });
+});

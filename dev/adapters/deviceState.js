@@ -1,0 +1,20 @@
+/** The simulated phone's settings. They live in localStorage, which the panel shares. */
+
+const STORAGE_KEY = 'device';
+const DEFAULT_STATE = { isOnline: true, deniedPermissions: [] };
+const listeners = new Set();
+
+export function getDeviceState() {
+  return { ...DEFAULT_STATE, ...JSON.parse(localStorage.getItem(STORAGE_KEY)) };
+}
+
+export function updateDeviceState(changes) {
+  const state = { ...getDeviceState(), ...changes };
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+  listeners.forEach(listener => listener(state));
+}
+
+export function subscribeToDeviceState(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}

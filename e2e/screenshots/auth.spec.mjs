@@ -1,0 +1,34 @@
+import { LOGINS, test } from '../support/fixtures.mjs';
+
+test('sign-in', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.getText(/Congress Centre/).waitFor();
+  await phone.captureScreen('auth-email');
+
+  await phone.getField('E-mail').fill('stranger@example.org');
+  await phone.pressButton('Send me a code');
+  await phone.getText('Not registered for this event').waitFor();
+  await phone.captureScreen('auth-email-error');
+
+  await phone.getField('E-mail').fill(LOGINS.attendee);
+  await phone.pressButton('Send me a code');
+  await phone.getField('6-digit code').fill('481');
+  await phone.captureScreen('auth-code');
+});
+
+test('onboarding', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.newAttendee);
+  await phone.getField('Name').waitFor();
+  await phone.captureScreen('auth-onboarding-details');
+
+  await phone.pressButton('Continue');
+  await phone.getByRole('checkbox', 'Wearables').first().click();
+  await phone.captureScreen('auth-onboarding-interests');
+
+  await phone.pressButton('Continue');
+  await phone.pressButton('Finish');
+  await phone.captureScreen('auth-onboarding-privacy');
+
+  await phone.pressButton('Read the code of conduct');
+  await phone.captureScreen('auth-onboarding-conduct');
+});

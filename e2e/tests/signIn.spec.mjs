@@ -1,0 +1,29 @@
+import { expect, LOGINS, test } from '../support/fixtures.mjs';
+
+test(
+  'an unlisted e-mail is refused and gets no account',
+  { tag: '@acceptance-01' },
+  async ({ openPhone, server }) => {
+    const phone = await openPhone();
+
+    await phone.getField('E-mail').fill('stranger@example.org');
+    await phone.pressButton('Send me a code');
+
+    await expect(phone.getText('Not registered for this event')).toBeVisible();
+    const users = await server.call('GET /dev/users');
+    expect(users.map(user => user.email)).not.toContain('stranger@example.org');
+  },
+);
+
+test('an incorrect code shows the reason and allows a resend', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await phone.getField('E-mail').fill(LOGINS.attendee);
+  await phone.pressButton('Send me a code');
+
+  await phone.getField('6-digit code').fill('000000');
+
+  await expect(phone.getText(/That code is not right/)).toBeVisible();
+  await expect(phone.getButton('Resend code')).toBeEnabled();
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Layout';
+
+export function ConfirmDialog({
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  answer,
+}) {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <View style={styles.scrim}>
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.text}>
+            <AppText role="heading" variant="heading" isCentered>
+              {title}
+            </AppText>
+            {Boolean(body) && (
+              <AppText variant="bodySmall" isCentered>
+                {body}
+              </AppText>
+            )}
+          </ScrollView>
+          <Column gap="sm">
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => answer(true)}
+            />
+            <Button
+              variant="neutral"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => answer(false)}
+            />
+          </Column>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    maxHeight: '80%',
+    gap: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.surface,
+  },
+  text: { gap: spacing.sm },
+});

@@ -1,0 +1,26 @@
+import { useEffect, useId } from 'react';
+
+import { useFeedback, useFeedbackState } from '../contexts/FeedbackContext';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Toast } from './Toast';
+
+/**
+ * Draws the toast and the confirmation dialog. Every modal contains a host,
+ * because a native modal covers whatever is rendered outside it.
+ */
+export function FeedbackHost() {
+  const hostId = useId();
+  const { registerHost, hideToast } = useFeedback();
+  const { toast, dialog, topHostId } = useFeedbackState();
+  useEffect(() => registerHost(hostId), [registerHost, hostId]);
+
+  if (hostId !== topHostId) {
+    return null;
+  }
+  return (
+    <>
+      {dialog && <ConfirmDialog {...dialog} />}
+      {toast && <Toast toast={toast} onHide={hideToast} />}
+    </>
+  );
+}

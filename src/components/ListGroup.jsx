@@ -1,0 +1,83 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, tones } from '../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Column, Divider } from './Layout';
+import { Touchable } from './Touchable';
+
+/** Rows in one card, with dividers between them and an optional `title` above. */
+export function ListGroup({ title, children }) {
+  return (
+    <Column gap="sm">
+      {Boolean(title) && (
+        <AppText role="heading" variant="overline" style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      <Card style={styles.card}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </Column>
+  );
+}
+
+/** A settings-style row. `leading` replaces the icon tile; `trailing` precedes the chevron. */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  label,
+  hint,
+  value,
+  trailing,
+  isDestructive,
+  onPress,
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container style={styles.row} onPress={onPress}>
+      {leading}
+      {icon && (
+        <IconTile icon={icon} tone={isDestructive ? tones.danger : tone} />
+      )}
+      <Column fills>
+        <AppText
+          variant="cardTitle"
+          color={isDestructive && tones.danger.color}
+        >
+          {label}
+        </AppText>
+        {Boolean(hint) && <AppText variant="secondary">{hint}</AppText>}
+      </Column>
+      {value !== undefined && (
+        <AppText variant="secondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {onPress && !isDestructive && <Icon name="chevron-forward" size={18} />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.xs },
+  card: { paddingVertical: 2, gap: 0 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 11,
+  },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,16 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of every control: a button role and a pressed state. */
+export function Touchable({ role = 'button', style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+});

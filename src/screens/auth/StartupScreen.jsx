@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, ScrollScreen, TabHeader } from '../../components';
+
+/** Shows the state of `query` while the account and the event are not yet cached. */
+export function StartupScreen({ query }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen
+      header={<TabHeader title={t('common.appName')} />}
+      offlineMessage={t('common.offline')}
+    >
+      <QueryView query={query}>{() => null}</QueryView>
+    </ScrollScreen>
+  );
+}

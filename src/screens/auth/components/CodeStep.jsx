@@ -1,0 +1,100 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Button, Column, FieldError } from '../../../components';
+import { useFeedback } from '../../../contexts/FeedbackContext';
+import { useRequestCode, useVerifyCode } from '../../../hooks/useSignIn';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { CODE_LENGTH, CodeInput } from './CodeInput';
+
+const RESEND_DELAY_SECONDS = 30;
+
+export function CodeStep({ email }) {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const verifyCode = useVerifyCode();
+
+  function changeCode(nextCode) {
+    setCode(nextCode);
+    if (nextCode.length < CODE_LENGTH) {
+      verifyCode.reset();
+    } else if (nextCode !== code) {
+      verifyCode.mutate({ email, code: nextCode });
+    }
+  }
+
+  return (
+    <>
+      <Column gap="xs">
+        <AppText role="heading" variant="heading" isCentered>
+          {t('auth.codeTitle')}
+        </AppText>
+        <AppText variant="secondary" isCentered>
+          {t('auth.codeBody')}
+        </AppText>
+        <AppText variant="control" isCentered>
+          {email}
+        </AppText>
+      </Column>
+      <CodeInput
+        value={code}
+        hasError={verifyCode.isError}
+        onChange={changeCode}
+      />
+      <FieldError
+        message={verifyCode.error && getErrorMessage(verifyCode.error)}
+        isCentered
+      />
+      <Column gap="xs">
+        <Button
+          label={t('auth.signIn')}
+          disabled={code.length < CODE_LENGTH}
+          isBusy={verifyCode.isPending}
+          onPress={() => verifyCode.mutate({ email, code })}
+        />
+        <ResendButton
+          email={email}
+          skipsDelay={verifyCode.error?.status === 401}
+          onSent={() => changeCode('')}
+        />
+      </Column>
+    </>
+  );
+}
+
+function ResendButton({ email, skipsDelay, onSent }) {
+  const { t } = useTranslation();
+  const { showToast, showError } = useFeedback();
+  const requestCode = useRequestCode();
+  const [secondsLeft, setSecondsLeft] = useState(RESEND_DELAY_SECONDS);
+  useEffect(() => {
+    if (secondsLeft > 0) {
+      const timer = setTimeout(() => setSecondsLeft(secondsLeft - 1), 1000);
+      return () => clearTimeout(timer);
+    }
+  }, [secondsLeft]);
+
+  function resendCode() {
+    requestCode.mutate(email, {
+      onSuccess() {
+        setSecondsLeft(RESEND_DELAY_SECONDS);
+        showToast(t('auth.resent'));
+        onSent();
+      },
+      onError: showError,
+    });
+  }
+
+  const isWaiting = secondsLeft > 0 && !skipsDelay;
+  const seconds = String(secondsLeft).padStart(2, '0');
+  return (
+    <Button
+      variant="text"
+      isCompact
+      label={isWaiting ? t('auth.resendIn', { seconds }) : t('auth.resend')}
+      disabled={isWaiting}
+      isBusy={requestCode.isPending}
+      onPress={resendCode}
+    />
+  );
+}

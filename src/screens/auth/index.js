@@ -1,0 +1,5 @@
+import { EditProfileScreen } from './EditProfileScreen';
+
+export const authArea = {
+  screens: { EditProfile: EditProfileScreen },
+};

@@ -1,0 +1,42 @@
+import { isOverlapping, toMilliseconds } from './time';
+
+/**
+ * Returns one timeline, by start time, of `{id, kind, title, place, start, end,
+ * isCancelled}`. `kind` is "speaking", "reserved", "starred" or "meeting".
+ */
+export function buildDayPlan({ userId, sessions = [], schedule }) {
+  function getSessionKind(session) {
+    if (session.speakerIds.includes(userId)) {
+      return 'speaking';
+    }
+    if (schedule.reservedIds.has(session.id)) {
+      return 'reserved';
+    }
+    return schedule.starredIds.has(session.id) ? 'starred' : null;
+  }
+
+  const sessionItems = sessions.filter(getSessionKind).map(session => ({
+    id: session.id,
+    kind: getSessionKind(session),
+    title: session.title,
+    place: session.room,
+    start: session.start,
+    end: session.end,
+    isCancelled: session.status === 'cancelled',
+    session,
+  }));
+  return sessionItems.sort(
+    (first, second) =>
+      toMilliseconds(first.start) - toMilliseconds(second.start),
+  );
+}
+
+/** Returns the other items of `plan` that overlap `candidate` (`{id, start, end}`). */
+export function findClashes(plan, candidate) {
+  return plan.filter(
+    item =>
+      item.id !== candidate.id &&
+      !item.isCancelled &&
+      isOverlapping(item, candidate),
+  );
+}

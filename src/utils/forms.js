@@ -1,0 +1,30 @@
+import { i18n } from '../i18n';
+
+const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
+
+/** Returns react-hook-form rules for a text field. Lengths count code points, as the server does. */
+export function createTextRules({ isRequired = false, maxLength = Infinity }) {
+  return {
+    validate(value) {
+      const { length } = [...value.trim()];
+      if (isRequired && length === 0) {
+        return i18n.t('common.required');
+      }
+      return length <= maxLength || i18n.t('common.tooLong', { maxLength });
+    },
+  };
+}
+
+export function createEmailRules() {
+  return {
+    validate: value =>
+      EMAIL_PATTERN.test(value) || i18n.t('common.invalidEmail'),
+  };
+}
+
+/** Shows each field message of the `ApiError` `error` beside its field in `form`. */
+export function showFieldErrors(form, error) {
+  Object.entries(error.fields ?? {}).forEach(([name, [message]]) =>
+    form.setError(name, { message }),
+  );
+}
