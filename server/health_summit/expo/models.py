@@ -1,6 +1,7 @@
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from health_summit.accounts.models import User
@@ -24,3 +25,21 @@ class Exhibitor(Base):
     @property
     def logo_url(self) -> str | None:
         return build_media_url(self.logo_id)
+
+    @property
+    def active_staff(self) -> list[User]:
+        return [user for user in self.staff if user.is_active]
+
+
+class StandView(Base):
+    """One person's views of one stand's profile on one day."""
+
+    __tablename__ = "stand_views"
+    __table_args__ = (UniqueConstraint("exhibitor_id", "viewed_on", "user_id"),)
+
+    id: Mapped[PrimaryKey]
+    exhibitor_id: Mapped[UUID] = mapped_column(ForeignKey("exhibitors.id", ondelete="CASCADE"))
+    # Null after the viewer's account is deleted, so that the totals stay.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # The date in the event's time zone.
+    viewed_on: Mapped[date]

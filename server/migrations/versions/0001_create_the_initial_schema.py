@@ -194,6 +194,49 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
     op.create_table(
+        "meetings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("invitee_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "cancelled",
+                name="meetingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("requester_id <> invitee_id", name=op.f("ck_meetings_two_people")),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_meetings_times_ordered")),
+        sa.ForeignKeyConstraint(["invitee_id"], ["users.id"], name=op.f("fk_meetings_invitee_id")),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_meetings_requester_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+    )
+    op.create_index(op.f("ix_meetings_invitee_id"), "meetings", ["invitee_id"], unique=False)
+    op.create_index(op.f("ix_meetings_requester_id"), "meetings", ["requester_id"], unique=False)
+    op.create_index(
+        "uq_meetings_pending_pair",
+        "meetings",
+        [
+            sa.literal_column("least(requester_id, invitee_id)"),
+            sa.literal_column("greatest(requester_id, invitee_id)"),
+        ],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -329,6 +372,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_codes_user_id"), "sign_in_codes", ["user_id"], unique=False)
     op.create_table(
+        "stand_views",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("exhibitor_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("viewed_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["exhibitor_id"],
+            ["exhibitors.id"],
+            name=op.f("fk_stand_views_exhibitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_stand_views_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stand_views")),
+        sa.UniqueConstraint(
+            "exhibitor_id",
+            "viewed_on",
+            "user_id",
+            name=op.f("uq_stand_views_exhibitor_id_viewed_on_user_id"),
+        ),
+    )
+    op.create_index(op.f("ix_stand_views_user_id"), "stand_views", ["user_id"], unique=False)
+    op.create_table(
         "waitlist_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -350,14 +415,39 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_waitlist_entries_user_id"), "waitlist_entries", ["user_id"], unique=False
     )
+    op.create_table(
+        "meeting_bookings",
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("during", postgresql.TSTZRANGE(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("user_id"), "="),
+            (sa.column("during"), "&&"),
+            using="gist",
+            name="ex_meeting_bookings_overlap",
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_meeting_bookings_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_meeting_bookings_user_id")
+        ),
+        sa.PrimaryKeyConstraint("meeting_id", "user_id", name=op.f("pk_meeting_bookings")),
+    )
     # Added last, because users and media reference each other.
     op.create_foreign_key("fk_media_owner_id", "media", "users", ["owner_id"], ["id"])
 
 
 def downgrade() -> None:
     op.drop_constraint("fk_media_owner_id", "media")
+    op.drop_table("meeting_bookings")
     op.drop_index(op.f("ix_waitlist_entries_user_id"), table_name="waitlist_entries")
     op.drop_table("waitlist_entries")
+    op.drop_index(op.f("ix_stand_views_user_id"), table_name="stand_views")
+    op.drop_table("stand_views")
     op.drop_index(op.f("ix_sign_in_codes_user_id"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_session_speakers_user_id"), table_name="session_speakers")
@@ -372,6 +462,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        "uq_meetings_pending_pair",
+        table_name="meetings",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_meetings_requester_id"), table_name="meetings")
+    op.drop_index(op.f("ix_meetings_invitee_id"), table_name="meetings")
+    op.drop_table("meetings")
     op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")
     op.drop_table("access_tokens")
     op.drop_index(op.f("ix_users_photo_id"), table_name="users")

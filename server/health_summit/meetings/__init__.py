@@ -1,0 +1,1 @@
+"""Private meetings between two participants."""

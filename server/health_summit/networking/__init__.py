@@ -1,0 +1,1 @@
+"""The directory, profiles and suggested matches."""
