@@ -1,0 +1,1 @@
+"""The registration desk: the organizer's view of the participant list."""
