@@ -194,6 +194,68 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
     op.create_table(
+        "contact_withdrawals",
+        sa.Column("exhibitor_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["exhibitor_id"],
+            ["exhibitors.id"],
+            name=op.f("fk_contact_withdrawals_exhibitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_contact_withdrawals_user_id")
+        ),
+        sa.PrimaryKeyConstraint("exhibitor_id", "user_id", name=op.f("pk_contact_withdrawals")),
+    )
+    op.create_table(
+        "leads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("exhibitor_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("captured_by_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "app_qr",
+                "badge",
+                "manual",
+                "self_share",
+                name="leadsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name_snapshot", sa.Text(), nullable=False),
+        sa.Column("company_snapshot", sa.Text(), nullable=False),
+        sa.Column("self_shared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("overflow_notes", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "rating",
+            sa.Enum("hot", "warm", "cold", name="leadrating", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("tags", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("char_length(note) <= 2000", name=op.f("ck_leads_note_length")),
+        sa.ForeignKeyConstraint(
+            ["captured_by_id"], ["users.id"], name=op.f("fk_leads_captured_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["exhibitor_id"],
+            ["exhibitors.id"],
+            name=op.f("fk_leads_exhibitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_leads_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
+        sa.UniqueConstraint("exhibitor_id", "user_id", name=op.f("uq_leads_exhibitor_id_user_id")),
+    )
+    op.create_index(op.f("ix_leads_user_id"), "leads", ["user_id"], unique=False)
+    op.create_table(
         "meetings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("requester_id", sa.Uuid(), nullable=False),
@@ -416,6 +478,22 @@ def upgrade() -> None:
         op.f("ix_waitlist_entries_user_id"), "waitlist_entries", ["user_id"], unique=False
     )
     op.create_table(
+        "lead_operations",
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_lead_operations_lead_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["users.id"], name=op.f("fk_lead_operations_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("staff_id", "id", name=op.f("pk_lead_operations")),
+    )
+    op.create_index(
+        op.f("ix_lead_operations_lead_id"), "lead_operations", ["lead_id"], unique=False
+    )
+    op.create_table(
         "meeting_bookings",
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -444,6 +522,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_constraint("fk_media_owner_id", "media")
     op.drop_table("meeting_bookings")
+    op.drop_index(op.f("ix_lead_operations_lead_id"), table_name="lead_operations")
+    op.drop_table("lead_operations")
     op.drop_index(op.f("ix_waitlist_entries_user_id"), table_name="waitlist_entries")
     op.drop_table("waitlist_entries")
     op.drop_index(op.f("ix_stand_views_user_id"), table_name="stand_views")
@@ -470,6 +550,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meetings_requester_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_invitee_id"), table_name="meetings")
     op.drop_table("meetings")
+    op.drop_index(op.f("ix_leads_user_id"), table_name="leads")
+    op.drop_table("leads")
+    op.drop_table("contact_withdrawals")
     op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")
     op.drop_table("access_tokens")
     op.drop_index(op.f("ix_users_photo_id"), table_name="users")

@@ -1,0 +1,1 @@
+"""Lead capture: badge scans, notes, and the consent of the captured person."""

@@ -1,0 +1,71 @@
+"""What a person controls about the leads that name them."""
+
+from collections.abc import Sequence
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from health_summit.accounts.models import User
+from health_summit.accounts.signals import user_deleting
+from health_summit.core.clock import get_now
+from health_summit.core.queries import get_or_raise
+from health_summit.core.transaction import run_before_commit
+from health_summit.errors import ConflictError, NotFoundError
+from health_summit.expo.models import Exhibitor
+from health_summit.extensions import db
+from health_summit.leads import storage
+from health_summit.leads.models import ContactWithdrawal, Lead, LeadSource
+from health_summit.leads.permissions import WITHDRAWAL_OF_LEAD
+
+CONTACT_HOLDERS_QUERY = (
+    select(
+        aliased(Exhibitor, name="exhibitor"),
+        Lead.captured_at,
+        Lead.self_shared_at,
+        ContactWithdrawal.user_id.is_not(None).label("is_withdrawn"),
+    )
+    .join(Lead)
+    .outerjoin(ContactWithdrawal, WITHDRAWAL_OF_LEAD)
+    .order_by(Lead.captured_at, Lead.id)
+)
+
+
+def list_contact_holders(user: User) -> Sequence[Row[*tuple[Any, ...]]]:
+    return db.session.execute(CONTACT_HOLDERS_QUERY.where(Lead.user_id == user.id)).all()
+
+
+def share_contact(user: User, exhibitor_id: UUID) -> None:
+    """Give the exhibitor the profile and e-mail address of `user`, and end any withdrawal."""
+    get_or_raise(Exhibitor, exhibitor_id)
+    if user.exhibitor_id == exhibitor_id:
+        raise ConflictError("own_stand", "Staff cannot leave their contact at their own stand.")
+    lead, _is_new = storage.capture_lead(
+        exhibitor_id, user, source=LeadSource.SELF_SHARE, captured_at=get_now()
+    )
+    lead.self_shared_at = get_now()
+    db.session.execute(
+        delete(ContactWithdrawal).filter_by(exhibitor_id=exhibitor_id, user_id=user.id)
+    )
+    storage.publish_lead_change(lead)
+
+
+def withdraw_contact(user: User, exhibitor_id: UUID) -> None:
+    """Reduce `user` to the name and company snapshot on the exhibitor's lead."""
+    key = {"exhibitor_id": exhibitor_id, "user_id": user.id}
+    lead = db.session.scalar(select(Lead).filter_by(**key).with_for_update())
+    if lead is None:
+        raise NotFoundError("Lead")
+    db.session.execute(insert(ContactWithdrawal).values(key).on_conflict_do_nothing())
+    storage.publish_lead_change(lead)
+
+
+@user_deleting.connect
+def publish_reduced_leads(user: User) -> None:
+    """Replace the copies on staff phones, once the profile of `user` has been erased."""
+    query = select(Lead).filter_by(user_id=user.id).order_by(Lead.id).with_for_update()
+    for lead in db.session.scalars(query):
+        run_before_commit(f"lead:{lead.id}", partial(storage.publish_lead_change, lead))

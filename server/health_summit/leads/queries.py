@@ -1,0 +1,81 @@
+"""The one projection through which staff see leads: in the app, in reports and in exports."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Text, and_, case, cast, func, or_, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import aliased
+
+from health_summit.accounts.models import User
+from health_summit.core.schemas import convert_to_camel_case
+from health_summit.extensions import db
+from health_summit.leads.models import ContactWithdrawal, Lead
+from health_summit.leads.permissions import IS_ACTIVE_LEAD, WITHDRAWAL_OF_LEAD
+from health_summit.leads.schemas import LeadSchema
+from health_summit.media.urls import MEDIA_URL_PREFIX
+
+Staff = aliased(User)
+IS_EMAIL_SHARED = or_(User.share_email_with_exhibitors, Lead.self_shared_at.is_not(None))
+
+
+def show_if_active(column: Any, name: str, fallback: Any = None) -> ColumnElement[Any]:
+    """Select `column` as `name`, or `fallback` if the person withdrew or was deleted."""
+    return case((IS_ACTIVE_LEAD, column), else_=fallback).label(name)
+
+
+NO_CATEGORIES = cast([], User.offer_category_ids.type)
+VISIBLE_LEADS = (
+    select(
+        Lead.id,
+        Lead.exhibitor_id,
+        show_if_active(User.id, "user_id"),
+        show_if_active(User.name, "name", Lead.name_snapshot),
+        show_if_active(User.company, "company", Lead.company_snapshot),
+        show_if_active(User.title, "title", ""),
+        show_if_active(MEDIA_URL_PREFIX + cast(User.photo_id, Text), "photo_url"),
+        show_if_active(case((IS_EMAIL_SHARED, User.email)), "email"),
+        show_if_active(User.offer_category_ids, "offer_category_ids", NO_CATEGORIES),
+        show_if_active(User.seek_category_ids, "seek_category_ids", NO_CATEGORIES),
+        Lead.captured_by_id,
+        Staff.name.label("captured_by_name"),
+        Lead.source,
+        Lead.note,
+        Lead.overflow_notes,
+        Lead.rating,
+        Lead.tags,
+        Lead.captured_at,
+        Lead.self_shared_at,
+        Lead.updated_at,
+    )
+    .select_from(Lead)
+    .join(User, User.id == Lead.user_id)
+    .outerjoin(Staff, Staff.id == Lead.captured_by_id)
+    .outerjoin(ContactWithdrawal, WITHDRAWAL_OF_LEAD)
+    .subquery("visible_leads")
+)
+
+
+def find_visible_lead(exhibitor_id: UUID, lead_id: UUID | None) -> Row[Any] | None:
+    is_match = and_(VISIBLE_LEADS.c.exhibitor_id == exhibitor_id, VISIBLE_LEADS.c.id == lead_id)
+    return db.session.execute(select(VISIBLE_LEADS).where(is_match)).one_or_none()
+
+
+def list_visible_leads(exhibitor_id: UUID) -> Sequence[Row[Any]]:
+    """Return the exhibitor's leads, oldest first."""
+    query = select(VISIBLE_LEADS).where(VISIBLE_LEADS.c.exhibitor_id == exhibitor_id)
+    return db.session.execute(query.order_by(VISIBLE_LEADS.c.captured_at, VISIBLE_LEADS.c.id)).all()
+
+
+def serialize_visible_leads(exhibitor_id: UUID) -> str:
+    """Return the exhibitor's leads as a JSON array of `LeadSchema`, newest first.
+
+    PostgreSQL builds the JSON, because serializing thousands of rows would block the worker.
+    """
+    columns = (
+        VISIBLE_LEADS.c[name].label(convert_to_camel_case(name)) for name in LeadSchema().fields
+    )
+    rows = select(*columns).where(VISIBLE_LEADS.c.exhibitor_id == exhibitor_id).subquery("lead")
+    ordered_rows = aggregate_order_by(rows.table_valued(), rows.c.capturedAt.desc(), rows.c.id)
+    return db.session.scalar(select(cast(func.json_agg(ordered_rows), Text))) or "[]"

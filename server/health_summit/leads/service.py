@@ -1,0 +1,105 @@
+"""What staff do with leads. The app resends scans and edits until they are acknowledged."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, select
+from sqlalchemy.dialects.postgresql import insert
+
+from health_summit.accounts.models import RetiredBadgeCode, User
+from health_summit.core.clock import get_now
+from health_summit.errors import ConflictError, NotFoundError
+from health_summit.extensions import db
+from health_summit.leads import storage
+from health_summit.leads.merging import apply_changes
+from health_summit.leads.models import Lead, LeadOperation, LeadSource
+from health_summit.leads.permissions import require_exhibitor_id
+from health_summit.leads.queries import find_visible_lead
+
+
+@dataclass(frozen=True)
+class OperationResult:
+    lead: Row[Any] | None
+    is_new: bool = False
+
+
+def record_scan(staff: User, scan: Mapping[str, Any]) -> OperationResult:
+    """Create or update the lead for `scan`, as loaded by `LeadScanSchema`."""
+    exhibitor_id = require_exhibitor_id(staff)
+    operation = claim_operation(staff, scan["operation_id"])
+    if operation is None:
+        return get_replay_result(staff, scan["operation_id"])
+    if scan["exhibitor_id"] != exhibitor_id:
+        raise ConflictError("stand_changed", "exhibitorId is not the current user's exhibitor.")
+
+    captured_at = min(scan["captured_at"], get_now())
+    lead, is_new = storage.capture_lead(
+        exhibitor_id,
+        get_badge_owner(scan["code"], captured_at),
+        source=LeadSource(scan["source"]),
+        captured_at=captured_at,
+        captured_by_id=staff.id,
+    )
+    if is_new:
+        storage.publish_contact_holder_change(lead.user_id)
+    operation.lead_id = lead.id
+    apply_changes(lead, scan)
+    return OperationResult(storage.publish_lead_change(lead), is_new)
+
+
+def edit_lead(staff: User, lead_id: UUID, changes: Mapping[str, Any]) -> OperationResult:
+    """Merge `changes`, as loaded by `LeadChangesSchema`, into the lead."""
+    operation = claim_operation(staff, changes["operation_id"])
+    if operation is None:
+        return get_replay_result(staff, changes["operation_id"])
+    lead = lock_lead(staff, lead_id)
+    operation.lead_id = lead.id
+    apply_changes(lead, changes)
+    return OperationResult(storage.publish_lead_change(lead))
+
+
+def delete_lead(staff: User, lead_id: UUID) -> None:
+    lead = lock_lead(staff, lead_id)
+    db.session.delete(lead)
+    storage.emit_to_staff(lead.exhibitor_id, "lead:deleted", {"id": str(lead.id)})
+    storage.publish_contact_holder_change(lead.user_id)
+
+
+def claim_operation(staff: User, operation_id: str) -> LeadOperation | None:
+    """Record the operation. Return None if it is a replay, after waiting for the original."""
+    return db.session.scalar(
+        insert(LeadOperation)
+        .values(staff_id=staff.id, id=operation_id)
+        .on_conflict_do_nothing()
+        .returning(LeadOperation)
+    )
+
+
+def get_replay_result(staff: User, operation_id: str) -> OperationResult:
+    operation = db.session.get_one(LeadOperation, (staff.id, operation_id))
+    return OperationResult(find_visible_lead(require_exhibitor_id(staff), operation.lead_id))
+
+
+def lock_lead(staff: User, lead_id: UUID) -> Lead:
+    query = select(Lead).filter_by(id=lead_id, exhibitor_id=require_exhibitor_id(staff))
+    lead = db.session.scalar(query.with_for_update())
+    if lead is None:
+        raise NotFoundError("Lead", code="lead_not_found")
+    return lead
+
+
+def get_badge_owner(typed_code: str, captured_at: datetime) -> User:
+    """Return the user whose badge carried `typed_code` at `captured_at`."""
+    code = "".join(typed_code.split()).upper()
+    users = select(User).where(User.deleted_at.is_(None))
+    owner = db.session.scalar(users.where(User.badge_code == code)) or db.session.scalar(
+        users.join(RetiredBadgeCode).where(
+            RetiredBadgeCode.code == code, RetiredBadgeCode.retired_at > captured_at
+        )
+    )
+    if owner is None:
+        raise NotFoundError("Badge code", code="badge_not_recognised")
+    return owner

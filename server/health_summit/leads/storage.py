@@ -1,0 +1,69 @@
+"""Writes and announcements that scans, edits and consent changes share."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import Row, select
+from sqlalchemy.dialects.postgresql import insert
+
+from health_summit.accounts.models import User
+from health_summit.core.clock import get_now
+from health_summit.extensions import db
+from health_summit.leads.models import Lead, LeadSource
+from health_summit.leads.queries import find_visible_lead
+from health_summit.leads.schemas import LeadSchema
+from health_summit.realtime.emit import emit_after_commit, get_user_room
+
+lead_schema = LeadSchema()
+
+
+def capture_lead(
+    exhibitor_id: UUID,
+    person: User,
+    *,
+    source: LeadSource,
+    captured_at: datetime,
+    captured_by_id: UUID | None = None,
+) -> tuple[Lead, bool]:
+    """Return the exhibitor's lead for `person`, locked, and whether this call created it."""
+    new_id = uuid4()
+    lead = db.session.scalars(
+        insert(Lead)
+        .values(
+            id=new_id,
+            exhibitor_id=exhibitor_id,
+            user_id=person.id,
+            source=source,
+            captured_at=captured_at,
+            captured_by_id=captured_by_id,
+            name_snapshot=person.name,
+            company_snapshot=person.company,
+        )
+        # Unlike DO NOTHING, this update locks and returns the existing row.
+        .on_conflict_do_update(
+            index_elements=[Lead.exhibitor_id, Lead.user_id], set_={"user_id": person.id}
+        )
+        .returning(Lead)
+    ).one()
+    if captured_at < lead.captured_at:
+        lead.source, lead.captured_at, lead.captured_by_id = source, captured_at, captured_by_id
+    return lead, lead.id == new_id
+
+
+def publish_lead_change(lead: Lead) -> Row[Any] | None:
+    """Set `updated_at` of the locked `lead`, send it to the staff, and return what they see."""
+    lead.updated_at = max(lead.updated_at, get_now())
+    db.session.flush()
+    visible_lead = find_visible_lead(lead.exhibitor_id, lead.id)
+    emit_to_staff(lead.exhibitor_id, "lead:changed", lead_schema.dump(visible_lead))
+    return visible_lead
+
+
+def emit_to_staff(exhibitor_id: UUID, event_name: str, payload: object) -> None:
+    staff_ids = db.session.scalars(select(User.id).where(User.exhibitor_id == exhibitor_id))
+    emit_after_commit(event_name, payload, *map(get_user_room, staff_ids))
+
+
+def publish_contact_holder_change(user_id: UUID) -> None:
+    emit_after_commit("contactHolders:changed", {}, get_user_room(user_id))

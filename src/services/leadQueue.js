@@ -1,0 +1,142 @@
+import { createStore } from '../utils/createStore';
+import { getAuthenticatedUserId } from './apiClient';
+import { isRejection } from './apiError';
+import { editLead, recordScan } from './leadsApi';
+
+/**
+ * @typedef {object} Operation A scan or an edit that the server has not acknowledged.
+ * @property {string} id
+ * @property {Target} target
+ * @property {object} changes The fields of `LeadChanges`; empty for a plain scan.
+ * @property {string} [rejectionCode] The server's error code, once it has refused the operation.
+ *
+ * @typedef {object} Target Either a badge (`code`, `source`, `exhibitorId`) or a known lead (`leadId`, `name`).
+ * @property {string} capturedAt
+ */
+
+/** Returns the key that all operations on one badge or one lead share. */
+export function getTargetKey(target) {
+  return target.leadId ?? target.code;
+}
+
+function createOperationId() {
+  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+}
+
+function sendOperation({ id, target, changes }) {
+  const body = { operationId: id, ...changes };
+  return target.leadId
+    ? editLead(target.leadId, body)
+    : recordScan({ ...body, ...target });
+}
+
+/**
+ * Creates the durable queue of `userId`'s scans and edits. It has its own key in
+ * `storage`, which sign-out leaves in place.
+ */
+export function createLeadQueue({ storage, userId, send = sendOperation }) {
+  const storageKey = `leadQueue:${userId}`;
+  /** The stored operations, oldest first. */
+  const operationsStore = createStore([]);
+  /** The latest `{operation, lead, isNew}` that the server acknowledged. */
+  const acknowledgementStore = createStore(null);
+  let lastUpdate = Promise.resolve();
+  let activeSync = null;
+
+  // Each update starts from the stored list, so a failed read never overwrites it.
+  function updateOperations(transform) {
+    const update = lastUpdate.then(async () => {
+      const stored = JSON.parse((await storage.getItem(storageKey)) ?? '[]');
+      const operations = transform(stored);
+      if (operations !== stored) {
+        await storage.setItem(storageKey, JSON.stringify(operations));
+      }
+      operationsStore.setValue(operations);
+    });
+    lastUpdate = update.catch(() => {});
+    return update;
+  }
+
+  /** Throws if the operation must be sent again. */
+  async function uploadOperation(operation) {
+    let result;
+    try {
+      result = await send(operation);
+    } catch (error) {
+      if (!isRejection(error)) {
+        throw error;
+      }
+      const rejected = { ...operation, rejectionCode: error.code };
+      return updateOperations(operations =>
+        operations.map(other => (other.id === operation.id ? rejected : other)),
+      );
+    }
+    acknowledgementStore.setValue({ operation, ...result });
+    return updateOperations(operations =>
+      operations.filter(other => other.id !== operation.id),
+    );
+  }
+
+  async function uploadOperations() {
+    const deferredKeys = new Set();
+    const isDue = ({ rejectionCode, target }) =>
+      !rejectionCode && !deferredKeys.has(getTargetKey(target));
+
+    while (getAuthenticatedUserId() === userId) {
+      const operation = operationsStore.getValue().find(isDue);
+      if (!operation) {
+        return;
+      }
+      try {
+        await uploadOperation(operation);
+      } catch (error) {
+        // A 500 may be specific to this target; any other failure would recur for all.
+        if (error.status !== 500) {
+          return;
+        }
+        deferredKeys.add(getTargetKey(operation.target));
+      }
+    }
+  }
+
+  return {
+    operationsStore,
+    acknowledgementStore,
+
+    load: () => updateOperations(operations => operations),
+
+    /** Resolves once the operation is in storage. */
+    addOperation: (target, changes = {}) =>
+      updateOperations(operations => [
+        ...operations,
+        { id: createOperationId(), target, changes },
+      ]),
+
+    /** Redirects the operations under `targetKey` to `badge`, keeping their times and changes. */
+    correctTarget: (targetKey, badge) =>
+      updateOperations(operations =>
+        operations.map(operation =>
+          getTargetKey(operation.target) === targetKey
+            ? {
+                id: createOperationId(),
+                target: { ...badge, capturedAt: operation.target.capturedAt },
+                changes: operation.changes,
+              }
+            : operation,
+        ),
+      ),
+
+    discardTarget: targetKey =>
+      updateOperations(operations =>
+        operations.filter(({ target }) => getTargetKey(target) !== targetKey),
+      ),
+
+    /** Uploads in order. Whatever fails without being rejected stays for the next call. */
+    syncOperations() {
+      activeSync ??= uploadOperations().finally(() => {
+        activeSync = null;
+      });
+      return activeSync;
+    },
+  };
+}
