@@ -1,7 +1,14 @@
 /** The simulated phone's settings. They live in localStorage, which the panel shares. */
 
 const STORAGE_KEY = 'device';
-const DEFAULT_STATE = { isOnline: true, deniedPermissions: [] };
+const DEFAULT_STATE = {
+  isOnline: true,
+  deniedPermissions: [],
+  // Not asked for yet. A request moves a name out of this list.
+  undeterminedPermissions: [],
+  // Far from the demo's venue.
+  position: { latitude: 0, longitude: 0 },
+};
 const listeners = new Set();
 
 export function getDeviceState() {

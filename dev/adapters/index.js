@@ -1,7 +1,13 @@
+import { FakePushGateway } from '../FakePushGateway';
+import { DateTimePicker } from './DateTimePicker';
 import { getDeviceState, subscribeToDeviceState } from './deviceState';
+import { files, gallery, pdf, share, viewCapture } from './files';
 import { Gradient } from './Gradient';
+import { passkeys } from './passkeys';
+import { permissions } from './permissions';
 import { SafeAreaProvider, StatusBar } from './PhoneChrome';
 import { filePicker, photoPicker } from './pickers';
+import { Scanner } from './Scanner';
 
 const storage = {
   getItem: async key => localStorage.getItem(key),
@@ -22,30 +28,28 @@ const network = {
   },
 };
 
-async function getPermissionStatus(name) {
-  return getDeviceState().deniedPermissions.includes(name)
-    ? 'denied'
-    : 'granted';
-}
-
-const permissions = {
-  check: getPermissionStatus,
-  request: getPermissionStatus,
-  openSettings() {},
-};
-
 /** Builds the browser's stand-ins for the phone's adapters. */
 export function createPreviewAdapters() {
   return {
     crashReporter: { reportError: console.error },
+    DateTimePicker,
     filePicker,
+    files,
+    gallery,
     Gradient,
+    location: { getPosition: async () => getDeviceState().position },
     network,
+    passkeys,
+    pdf,
     permissions,
     photoPicker,
+    pushGateway: new FakePushGateway(),
     SafeAreaProvider,
+    Scanner,
+    share,
     StatusBar,
     storage,
     tokenStore,
+    viewCapture,
   };
 }

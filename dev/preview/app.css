@@ -21,3 +21,23 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A system notification, drawn by FakePushGateway. */
+.push-banner {
+  position: fixed;
+  inset: 50px 10px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 2px;
+  padding: 14px 16px;
+  border: 0;
+  border-radius: 22px;
+  background: #f1f2f6;
+  box-shadow: 0 10px 30px rgb(15 23 42 / 30%);
+  color: #0f172a;
+  font:
+    14px/19px system-ui,
+    sans-serif;
+  text-align: left;
+  cursor: pointer;
+}

@@ -6,12 +6,13 @@ import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createPreviewAdapters } from '../adapters';
 import { updateDeviceState } from '../adapters/deviceState';
+import { scanCode } from '../adapters/Scanner';
 import { apiUrl } from './apiUrl';
 
 const adapters = createPreviewAdapters();
 
 // For the panel and the end-to-end tests.
-window.preview = { adapters, navigationRef, updateDeviceState };
+window.preview = { adapters, navigationRef, scanCode, updateDeviceState };
 
 createRoot(document.getElementById('root')).render(
   <App adapters={adapters} apiUrl={apiUrl} />,

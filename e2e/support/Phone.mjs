@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
@@ -93,6 +95,47 @@ export class Phone {
 
   setOnline(isOnline) {
     return this.updateDevice({ isOnline });
+  }
+
+  /** Shows the QR code `text` to the camera, once the scanner is active. */
+  scanCode(text) {
+    return this.page.waitForFunction(
+      code => window.preview.scanCode(code),
+      text,
+    );
+  }
+
+  /** Sets the open picker to `value` ("HH:mm" or "YYYY-MM-DD") and confirms it. */
+  async pickDateTime(value) {
+    await this.page.getByTestId('date-time-input').fill(value);
+    await this.confirmDialog('Done');
+  }
+
+  /** Runs `action` and returns the `{name, content}` that it shares or saves to the gallery. */
+  async waitForSharedFile(action) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      action(),
+    ]);
+    return {
+      name: download.suggestedFilename(),
+      content: await readFile(await download.path()),
+    };
+  }
+
+  /** Gives the phone a passkey provider that approves every request. */
+  async addAuthenticator() {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('WebAuthn.enable');
+    await session.send('WebAuthn.addVirtualAuthenticator', {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    });
   }
 
   /** Waits until the stored cache contains `text`; writes to it are throttled. */

@@ -26,6 +26,15 @@ function recordConsoleProblems(page, problems) {
   });
 }
 
+/** Prints `html` with Chromium and returns the PDF in base64. */
+async function renderPdf(context, html) {
+  const page = await context.newPage();
+  await page.setContent(html);
+  const pdf = await page.pdf({ format: 'A4', printBackground: true });
+  await page.close();
+  return pdf.toString('base64');
+}
+
 export const test = baseTest.extend({
   workerServer: [
     async ({}, provide) => {
@@ -66,6 +75,9 @@ export const test = baseTest.extend({
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
       });
       contexts.push(context);
+      await context.exposeFunction('renderPdf', html =>
+        renderPdf(context, html),
+      );
       const phone = new Phone(await context.newPage(), server, account);
       recordConsoleProblems(phone.page, problems);
       await beforeLoad?.(phone);
