@@ -7,21 +7,30 @@ from typing import Any
 
 from socketio import Manager, RedisManager
 
+from health_summit.realtime.batching import BroadcastBatcher
+from health_summit.realtime.emit import GENERAL_ROOM
+
 REVOKED_EVENT = "auth:revoked"
 SYNC_REQUIRED_EVENT = "sync:required"
 MAX_CONCURRENT_PUBLISHES = 20
+# The payload of each is a list, so consecutive payloads can be concatenated.
+BATCHED_EVENTS = ("message:new", "message:updated")
+# A broadcast to fewer sockets takes a few milliseconds, which batching would not improve.
+MIN_BATCHED_SOCKET_COUNT = 50
 
 
 class RoomManager(Manager):  # type: ignore[misc]
-    """Indexes rooms by client, and disconnects the recipients of `REVOKED_EVENT`.
+    """Indexes rooms by client, batches broadcasts, and disconnects on `REVOKED_EVENT`.
 
     The base class scans every room on each disconnect, which is quadratic when all clients
-    reconnect at once.
+    reconnect at once. `emit` runs in every worker for that worker's own sockets, so a batch holds
+    the messages of all workers.
     """
 
     def __init__(self) -> None:
         super().__init__()
         self.rooms_by_client: defaultdict[str, set[str | None]] = defaultdict(set)
+        self.batcher = BroadcastBatcher(self.broadcast_batch)
 
     def basic_enter_room(
         self, sid: str, namespace: str, room: str | None, eio_sid: str | None = None
@@ -44,7 +53,14 @@ class RoomManager(Manager):  # type: ignore[misc]
             if sid in pending_clients.get(namespace, ()):
                 pending_clients[namespace].remove(sid)
 
+    def broadcast_batch(self, event: str, items: list[object]) -> None:
+        super().emit(event, items, "/", room=GENERAL_ROOM)
+
     def emit(self, event: str, data: Any, namespace: str, room: Any = None, **kwargs: Any) -> None:
+        is_batchable = event in BATCHED_EVENTS and room == [GENERAL_ROOM]
+        if is_batchable and len(self.rooms_by_client) >= MIN_BATCHED_SOCKET_COUNT:
+            self.batcher.add_items(event, data)
+            return
         super().emit(event, data, namespace, room=room, **kwargs)
         if event == REVOKED_EVENT:
             for sid, _eio_sid in list(self.get_participants(namespace, room)):

@@ -194,6 +194,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_users_differ")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
         "contact_withdrawals",
         sa.Column("exhibitor_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -207,6 +217,32 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_contact_withdrawals_user_id")
         ),
         sa.PrimaryKeyConstraint("exhibitor_id", "user_id", name=op.f("pk_contact_withdrawals")),
+    )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "first_user_id < second_user_id", name=op.f("ck_conversations_users_ordered")
+        ),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"], ["users.id"], name=op.f("fk_conversations_first_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"], ["users.id"], name=op.f("fk_conversations_second_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "first_user_id",
+            "second_user_id",
+            name=op.f("uq_conversations_first_user_id_second_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False
     )
     op.create_table(
         "leads",
@@ -515,12 +551,96 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("meeting_id", "user_id", name=op.f("pk_meeting_bookings")),
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "visible", "hidden", "deleted", name="messagestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "revision", name=op.f("uq_messages_conversation_id_revision")
+        ),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+    )
+    op.create_index(op.f("ix_messages_author_id"), "messages", ["author_id"], unique=False)
+    op.create_table(
+        "read_marks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_read_marks_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_marks_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "conversation_id", name=op.f("pk_read_marks")),
+    )
+    op.create_table(
+        "message_reports",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "misleading",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_message_reports_message_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_message_reports_reporter_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", "reporter_id", name=op.f("pk_message_reports")),
+    )
+    op.create_index(
+        "ix_message_reports_open",
+        "message_reports",
+        ["message_id"],
+        unique=False,
+        postgresql_where="resolved_at IS NULL",
+    )
     # Added last, because users and media reference each other.
     op.create_foreign_key("fk_media_owner_id", "media", "users", ["owner_id"], ["id"])
 
 
 def downgrade() -> None:
     op.drop_constraint("fk_media_owner_id", "media")
+    op.drop_index(
+        "ix_message_reports_open",
+        table_name="message_reports",
+        postgresql_where="resolved_at IS NULL",
+    )
+    op.drop_table("message_reports")
+    op.drop_table("read_marks")
+    op.drop_index(op.f("ix_messages_author_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_table("meeting_bookings")
     op.drop_index(op.f("ix_lead_operations_lead_id"), table_name="lead_operations")
     op.drop_table("lead_operations")
@@ -552,7 +672,11 @@ def downgrade() -> None:
     op.drop_table("meetings")
     op.drop_index(op.f("ix_leads_user_id"), table_name="leads")
     op.drop_table("leads")
+    op.drop_index(op.f("ix_conversations_second_user_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_table("contact_withdrawals")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")
     op.drop_table("access_tokens")
     op.drop_index(op.f("ix_users_photo_id"), table_name="users")

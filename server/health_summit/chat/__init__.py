@@ -1,0 +1,1 @@
+"""The General channel, direct messages, blocks and moderation."""

@@ -1,0 +1,31 @@
+"""Announces new and changed messages to the sockets that may read them."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from health_summit.chat.models import Conversation, Message
+from health_summit.chat.schemas import MessageSchema
+from health_summit.extensions import db
+from health_summit.realtime.emit import GENERAL_ROOM, emit_after_commit, get_user_room
+
+message_schema = MessageSchema()
+
+
+def emit_messages(event_name: str, conversation: Conversation, messages: Sequence[Message]) -> None:
+    rooms = [get_user_room(user_id) for user_id in conversation.participant_ids] or [GENERAL_ROOM]
+    emit_after_commit(event_name, message_schema.dump(messages, many=True), *rooms)
+
+
+def lock_conversation(conversation_id: UUID) -> Conversation:
+    """Lock and reload a conversation. Call it before reading a message in order to change it."""
+    return db.session.get_one(
+        Conversation, conversation_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def publish_changes(locked_conversation: Conversation, messages: Sequence[Message]) -> None:
+    """Give each changed message a new revision, for the catch-up, and emit `message:updated`."""
+    for message in messages:
+        locked_conversation.revision += 1
+        message.revision = locked_conversation.revision
+    emit_messages("message:updated", locked_conversation, messages)
