@@ -30,6 +30,10 @@ class Exhibitor(Base):
     def active_staff(self) -> list[User]:
         return [user for user in self.staff if user.is_active]
 
+    @property
+    def staff_ids(self) -> list[UUID]:
+        return [user.id for user in self.active_staff]
+
 
 class StandView(Base):
     """One person's views of one stand's profile on one day."""

@@ -1,0 +1,34 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Response, jsonify
+from flask_smorest import Blueprint
+
+from health_summit.accounts.access import get_current_user
+from health_summit.core.shared_lists import SharedList, build_list_response
+from health_summit.networking import matches, profiles
+from health_summit.networking.directory import get_directory
+from health_summit.networking.schemas import DirectoryEntrySchema, MatchSchema, PublicProfileSchema
+
+blueprint = Blueprint("networking", __name__)
+
+
+@blueprint.get("/directory")
+@blueprint.response(200, DirectoryEntrySchema(many=True))
+def list_directory() -> Response:
+    """List everyone who has joined networking, by name."""
+    return build_list_response(SharedList.DIRECTORY, lambda: list(get_directory().entries.values()))
+
+
+@blueprint.get("/matches")
+@blueprint.response(200, MatchSchema(many=True))
+def list_matches() -> Response:
+    """List the current user's 20 best matches. Empty for a user without categories."""
+    return jsonify(matches.list_matches(get_current_user()))
+
+
+@blueprint.get("/people/<uuid:user_id>")
+@blueprint.response(200, PublicProfileSchema)
+def get_profile(user_id: UUID) -> dict[str, Any]:
+    """Return one person's business card, or 404 `profile_private`."""
+    return profiles.get_profile(get_current_user(), user_id)
