@@ -21,6 +21,7 @@ export * from './Header';
 export * from './HeroCard';
 export * from './Icon';
 export * from './IconButton';
+export * from './IconLabel';
 export * from './IconTile';
 export * from './Layout';
 export * from './ListGroup';

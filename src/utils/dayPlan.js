@@ -40,3 +40,8 @@ export function findClashes(plan, candidate) {
       isOverlapping(item, candidate),
   );
 }
+
+/** Returns the quoted titles of `items`, for a sentence. */
+export function formatTitles(items) {
+  return items.map(item => `“${item.title}”`).join(', ');
+}
