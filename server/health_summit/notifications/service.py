@@ -1,14 +1,30 @@
 """Delivers notifications to individual users."""
 
-from collections.abc import Iterable
-from uuid import UUID
+from collections.abc import Iterable, Sequence
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, literal, select
+from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
+from health_summit.accounts.service import IS_ACTIVE_USER
+from health_summit.core.clock import get_now
 from health_summit.core.mail import send_mail_after_commit
 from health_summit.extensions import db
-from health_summit.notifications.models import Notification, NotificationKind
+from health_summit.notifications.models import Audience, Notification, NotificationKind
+from health_summit.notifications.push import push_after_commit
 from health_summit.notifications.schemas import NotificationSchema
 from health_summit.realtime.emit import emit_after_commit, get_user_room
+
+COPIED_COLUMNS = (
+    Notification.id,
+    Notification.kind,
+    Notification.title,
+    Notification.body,
+    Notification.session_id,
+    Notification.actor_id,
+    Notification.sent_at,
+)
 
 
 def notify_users(
@@ -22,22 +38,48 @@ def notify_users(
     send_email: bool = False,
 ) -> None:
     """Add an inbox entry for each active user in `users`, and emit `notification:new`."""
-    notifications = {
-        user: Notification(
-            user_id=user.id,
-            kind=kind,
-            title=title,
-            body=body,
-            session_id=session_id,
-            actor_id=actor_id,
-        )
-        for user in users
-        if user.is_active
-    }
-    db.session.add_all(notifications.values())
-    db.session.flush()
-    schema = NotificationSchema()
-    for user, notification in notifications.items():
-        emit_after_commit("notification:new", schema.dump(notification), get_user_room(user.id))
-        if send_email and user.email:
-            send_mail_after_commit(user.email, title, body)
+    emails_by_user_id = {user.id: user.email for user in users}
+    if not emails_by_user_id:
+        return
+    template = Notification(
+        id=str(uuid4()),
+        kind=kind,
+        title=title,
+        body=body,
+        session_id=session_id,
+        actor_id=actor_id,
+        sent_at=get_now(),
+    )
+    for user_id in deliver_copies(template, User.id.in_(emails_by_user_id)):
+        if send_email and (email := emails_by_user_id[user_id]):
+            send_mail_after_commit(email, title, body)
+
+
+def deliver_copies(template: Notification, is_recipient: ColumnElement[bool]) -> Sequence[UUID]:
+    """Copy the unsaved `template` to each active user who matches `is_recipient`.
+
+    Users who already have a notification with its `id` are skipped. Returns the others' ids.
+    """
+    values = [literal(getattr(template, column.key), column.type) for column in COPIED_COLUMNS]
+    rows = (
+        select(User.id, literal(Audience.USER.value), *values)
+        .where(is_recipient, IS_ACTIVE_USER)
+        # Concurrent deliveries of one `id` would deadlock if they inserted in different orders.
+        .order_by(User.id)
+    )
+    inserted_user_ids = db.session.scalars(
+        insert(Notification)
+        .from_select([Notification.user_id, Notification.audience, *COPIED_COLUMNS], rows)
+        .on_conflict_do_nothing()
+        .returning(Notification.user_id)
+    )
+    user_ids = [user_id for user_id in inserted_user_ids if user_id]
+    publish_notification(template, user_ids)
+    return user_ids
+
+
+def publish_notification(notification: Notification, user_ids: Sequence[UUID]) -> None:
+    """Send `notification` to the sockets and push tokens of `user_ids`, after the commit."""
+    payload = NotificationSchema().dump(notification)
+    emit_after_commit("notification:new", payload, *map(get_user_room, user_ids))
+    push_after_commit(payload, user_ids)

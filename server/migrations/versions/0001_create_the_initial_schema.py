@@ -335,13 +335,38 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reminders", sa.Boolean(), nullable=False),
+        sa.Column("messages", sa.Boolean(), nullable=False),
+        sa.Column("meeting_updates", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "notifications",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("row_id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
         sa.Column(
             "audience",
             sa.Enum("all", "role", "user", name="audience", native_enum=False, length=32),
             nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "attendee",
+                "speaker",
+                "exhibitor",
+                "organizer",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
         ),
         sa.Column(
             "kind",
@@ -362,7 +387,15 @@ def upgrade() -> None:
         sa.Column("session_id", sa.Uuid(), nullable=True),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("recipient_count", sa.Integer(), nullable=True),
+        sa.Column("send_email", sa.Boolean(), nullable=True),
+        sa.CheckConstraint(
+            "(audience = 'role') = (role IS NOT NULL)", name=op.f("ck_notifications_audience_role")
+        ),
+        sa.CheckConstraint(
+            "(audience = 'user') = (user_id IS NOT NULL)",
+            name=op.f("ck_notifications_audience_user"),
+        ),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
         sa.ForeignKeyConstraint(
             ["session_id"],
@@ -371,10 +404,17 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("user_id", "id", name=op.f("uq_notifications_user_id_id")),
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
-    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_index(
+        "uq_notifications_broadcast",
+        "notifications",
+        ["id"],
+        unique=True,
+        postgresql_where="user_id IS NULL",
+    )
     op.create_table(
         "reservations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -457,6 +497,28 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_session_speakers_user_id"), "session_speakers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "share_graphics",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Integer(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "template_id BETWEEN 1 AND 3", name=op.f("ck_share_graphics_template_valid")
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media.id"], name=op.f("fk_share_graphics_image_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_share_graphics_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_share_graphics")),
+        sa.UniqueConstraint(
+            "user_id", "template_id", name=op.f("uq_share_graphics_user_id_template_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_share_graphics_image_id"), "share_graphics", ["image_id"], unique=False
     )
     op.create_table(
         "sign_in_codes",
@@ -582,6 +644,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_messages_author_id"), "messages", ["author_id"], unique=False)
     op.create_table(
+        "notification_reads",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_row_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_row_id"],
+            ["notifications.row_id"],
+            name=op.f("fk_notification_reads_notification_row_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_reads_user_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "notification_row_id", name=op.f("pk_notification_reads")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notification_reads_notification_row_id"),
+        "notification_reads",
+        ["notification_row_id"],
+        unique=False,
+    )
+    op.create_table(
         "read_marks",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -639,6 +724,10 @@ def downgrade() -> None:
     )
     op.drop_table("message_reports")
     op.drop_table("read_marks")
+    op.drop_index(
+        op.f("ix_notification_reads_notification_row_id"), table_name="notification_reads"
+    )
+    op.drop_table("notification_reads")
     op.drop_index(op.f("ix_messages_author_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_table("meeting_bookings")
@@ -650,6 +739,8 @@ def downgrade() -> None:
     op.drop_table("stand_views")
     op.drop_index(op.f("ix_sign_in_codes_user_id"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_share_graphics_image_id"), table_name="share_graphics")
+    op.drop_table("share_graphics")
     op.drop_index(op.f("ix_session_speakers_user_id"), table_name="session_speakers")
     op.drop_table("session_speakers")
     op.drop_index(op.f("ix_schedule_items_session_id"), table_name="schedule_items")
@@ -659,9 +750,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reservations_user_id"), table_name="reservations")
     op.drop_index(op.f("ix_reservations_session_id"), table_name="reservations")
     op.drop_table("reservations")
-    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(
+        "uq_notifications_broadcast", table_name="notifications", postgresql_where="user_id IS NULL"
+    )
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_table("notification_settings")
     op.drop_index(
         "uq_meetings_pending_pair",
         table_name="meetings",

@@ -1,0 +1,65 @@
+"""Records session reminders in the inbox. The phone schedules the same ones for display."""
+
+from datetime import timedelta
+
+from sqlalchemy import and_, select, union
+
+from health_summit.accounts.models import User
+from health_summit.core.clock import get_now
+from health_summit.event.service import get_event
+from health_summit.extensions import celery, db
+from health_summit.notifications.models import Notification, NotificationKind, NotificationSettings
+from health_summit.notifications.service import deliver_copies
+from health_summit.notifications.settings import build_enabled_condition
+from health_summit.programme.models import ScheduleItem, Session, SessionSpeaker, SessionStatus
+
+REMINDER_LEAD_TIME = timedelta(minutes=10)
+CHECK_INTERVAL_SECONDS = 20
+
+
+@celery.task
+def record_due_reminders() -> None:
+    """Record the reminders for sessions that start within `REMINDER_LEAD_TIME`. Idempotent."""
+    now = get_now()
+    due_sessions = db.session.scalars(
+        select(Session)
+        .where(
+            Session.status == SessionStatus.SCHEDULED,
+            Session.start > now,
+            Session.start <= now + REMINDER_LEAD_TIME,
+        )
+        .order_by(Session.id)
+    ).all()
+    for session in due_sessions:
+        record_reminder(session)
+
+
+celery.add_periodic_task(CHECK_INTERVAL_SECONDS, record_due_reminders.s())
+
+
+def record_reminder(session: Session) -> None:
+    # A reservation always has a schedule item.
+    planned_user_ids = union(
+        select(ScheduleItem.user_id).filter_by(session_id=session.id),
+        select(SessionSpeaker.user_id).filter_by(session_id=session.id),
+    )
+    start_text = f"Starts at {session.start.astimezone(get_event().zone):%H:%M}"
+    template = Notification(
+        id=build_reminder_id(session),
+        kind=NotificationKind.REMINDER,
+        title=session.title,
+        body=f"{start_text} · {session.room}" if session.room else start_text,
+        session_id=session.id,
+        sent_at=get_now(),
+    )
+    deliver_copies(
+        template,
+        and_(
+            User.id.in_(planned_user_ids), build_enabled_condition(NotificationSettings.reminders)
+        ),
+    )
+
+
+def build_reminder_id(session: Session) -> str:
+    """Return the id that the app also derives. It changes when `session` moves."""
+    return f"reminder:{session.id}:{int(session.start.timestamp())}"

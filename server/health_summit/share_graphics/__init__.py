@@ -1,0 +1,1 @@
+"""Records the graphics that participants save or share."""
