@@ -136,6 +136,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_exhibitors")),
     )
     op.create_table(
+        "lead_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("exhibitor_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("csv", sa.Text(), nullable=True),
+        sa.Column("html", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["exhibitor_id"],
+            ["exhibitors.id"],
+            name=op.f("fk_lead_exports_exhibitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lead_exports")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -776,6 +791,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_photo_id"), table_name="users")
     op.drop_index(op.f("ix_users_exhibitor_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("lead_exports")
     op.drop_table("exhibitors")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")

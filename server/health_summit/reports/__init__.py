@@ -1,0 +1,1 @@
+"""Lead statistics and exports for exhibitors."""
