@@ -1,0 +1,1 @@
+"""The day plan as an iCalendar file."""
