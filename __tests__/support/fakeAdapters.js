@@ -39,6 +39,7 @@ export function createFakeAdapters({ login = null, isOnline = true } = {}) {
     filePicker: { pickFile: jest.fn(async () => null) },
     DateTimePicker: props => <View testID="date-time-picker" {...props} />,
     files: {
+      toUploadFile: async file => file,
       writeText: jest.fn(async fileName => `file:///cache/${fileName}`),
       writeBase64: jest.fn(async fileName => `file:///cache/${fileName}`),
       clear: jest.fn(async () => {}),

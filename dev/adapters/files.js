@@ -37,6 +37,8 @@ export const files = {
   writeText: async (fileName, text) => storeFile(text, fileName),
   writeBase64: async (fileName, base64) =>
     storeFile(decodeBase64(base64), fileName),
+  toUploadFile: async ({ uri, name, type }) =>
+    new File([filesByUri.get(uri)], name, { type }),
   async clear() {
     filesByUri.forEach((_file, uri) => URL.revokeObjectURL(uri));
     filesByUri.clear();

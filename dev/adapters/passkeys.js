@@ -6,6 +6,9 @@ async function serializeCredential(credentialPromise) {
     if (error.name === 'NotAllowedError') {
       return null;
     }
+    if (error.name === 'InvalidStateError') {
+      throw Object.assign(new Error(error.message), { code: 'passkey_exists' });
+    }
     throw error;
   }
 }

@@ -14,7 +14,9 @@ from health_summit.config import build_config
 DEFAULT_ENVIRONMENT = {
     "SECRET_KEY": "development-only-secret-key-never-use-in-production",
     "MAIL_SENDER": "Health Summit <summit@example.org>",
+    "PASSKEY_DOMAIN": "localhost",
 }
+DEFAULT_PREVIEW_URL = "http://localhost:5173"
 
 
 def create_dev_app(*, run_tasks_inline: bool = False) -> Flask:
@@ -22,6 +24,8 @@ def create_dev_app(*, run_tasks_inline: bool = False) -> Flask:
     overrides = {"DATABASE_URL": get_database_url(), "REDIS_URL": ""}
     config = build_config(DEFAULT_ENVIRONMENT | dict(os.environ) | overrides)
     config["CORS_ORIGINS"] = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+    if config["PASSKEY_DOMAIN"] == "localhost":
+        config["PASSKEY_ORIGIN"] = os.environ.get("PREVIEW_URL", DEFAULT_PREVIEW_URL).rstrip("/")
     config["MAIL_SUPPRESS_SEND"] = True
     config["CELERY"] |= {
         "broker_transport_options": {"polling_interval": 0.05},

@@ -1,5 +1,6 @@
 """Builds the Flask configuration from environment variables."""
 
+import re
 from collections.abc import Mapping
 from datetime import timedelta
 from typing import Any
@@ -67,4 +68,28 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
         ),
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "CELERY": {"broker_url": redis_url or "memory://", "task_ignore_result": True},
+        **build_passkey_config(environment),
     }
+
+
+def build_passkey_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    """Return the passkey settings. Without PASSKEY_DOMAIN, passkeys are unavailable."""
+    domain = environment.get("PASSKEY_DOMAIN", "")
+    if not re.fullmatch(r"[a-z0-9.-]*", domain):
+        raise ConfigurationError(f"PASSKEY_DOMAIN={domain!r} is not a lower-case host name.")
+    fingerprints = environment.get("ANDROID_CERTIFICATE_FINGERPRINTS", "").replace(",", " ").split()
+    return {
+        "PASSKEY_DOMAIN": domain,
+        "PASSKEY_ORIGIN": f"https://{domain}",
+        "APPLE_TEAM_ID": environment.get("APPLE_TEAM_ID"),
+        "ANDROID_CERTIFICATE_FINGERPRINTS": [parse_fingerprint(text) for text in fingerprints],
+    }
+
+
+def parse_fingerprint(text: str) -> bytes:
+    hex_digits = text.replace(":", "")
+    if not re.fullmatch(r"[0-9a-fA-F]{64}", hex_digits):
+        raise ConfigurationError(
+            f"ANDROID_CERTIFICATE_FINGERPRINTS holds {text!r}, which is not a SHA-256 fingerprint."
+        )
+    return bytes.fromhex(hex_digits)

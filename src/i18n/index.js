@@ -17,6 +17,7 @@ import me from './en/me.json';
 import networking from './en/networking.json';
 import notifications from './en/notifications.json';
 import organizer from './en/organizer.json';
+import passkeys from './en/passkeys.json';
 
 const areas = {
   agenda,
@@ -32,6 +33,7 @@ const areas = {
   networking,
   notifications,
   organizer,
+  passkeys,
 };
 
 // Each area words the server error codes that it owns; together they form `errors.<code>`.

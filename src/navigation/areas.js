@@ -10,6 +10,7 @@ import { meArea } from '../screens/me';
 import { networkingArea } from '../screens/networking';
 import { notificationsArea } from '../screens/notifications';
 import { organizerArea } from '../screens/organizer';
+import { passkeysArea } from '../screens/passkeys';
 
 /**
  * Each area declares any of:
@@ -25,6 +26,7 @@ export const areas = {
   expo: expoArea,
   me: meArea,
   auth: authArea,
+  passkeys: passkeysArea,
   live: liveArea,
   leads: leadsArea,
   notifications: notificationsArea,

@@ -76,6 +76,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "redeemed_challenges",
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("nonce", name=op.f("pk_redeemed_challenges")),
+    )
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=True),
@@ -431,6 +437,21 @@ def upgrade() -> None:
         postgresql_where="user_id IS NULL",
     )
     op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("credential_id", sa.LargeBinary(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("aaguid", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
         "reservations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -765,6 +786,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reservations_user_id"), table_name="reservations")
     op.drop_index(op.f("ix_reservations_session_id"), table_name="reservations")
     op.drop_table("reservations")
+    op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
+    op.drop_table("passkeys")
     op.drop_index(
         "uq_notifications_broadcast", table_name="notifications", postgresql_where="user_id IS NULL"
     )
@@ -794,6 +817,7 @@ def downgrade() -> None:
     op.drop_table("lead_exports")
     op.drop_table("exhibitors")
     op.drop_table("sessions")
+    op.drop_table("redeemed_challenges")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("list_versions")

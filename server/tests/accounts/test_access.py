@@ -12,6 +12,10 @@ PUBLIC_ROUTES = {
     "GET /media/<uuid:media_id>",
     "POST /auth/request",
     "POST /auth/verify",
+    "POST /auth/passkey/options",
+    "POST /auth/passkey/verify",
+    "GET /.well-known/apple-app-site-association",
+    "GET /.well-known/assetlinks.json",
 }
 
 

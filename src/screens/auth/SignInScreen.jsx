@@ -15,6 +15,7 @@ import { eventQuery } from '../../hooks/useEvent';
 import { colors, radii, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { createEventTime } from '../../utils/time';
+import { PasskeySignIn } from '../passkeys/components/PasskeySignIn';
 import { CodeStep } from './components/CodeStep';
 import { EmailStep } from './components/EmailStep';
 import { MintBackdrop } from './components/MintBackdrop';
@@ -56,6 +57,7 @@ export function SignInScreen() {
         ) : (
           <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
         )}
+        <PasskeySignIn />
       </Card>
       {isCodeSent && (
         <Button

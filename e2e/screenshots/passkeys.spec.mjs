@@ -1,0 +1,37 @@
+import { LOGINS, test } from '../support/fixtures.mjs';
+
+test('passkeys', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee);
+  await phone.addAuthenticator();
+  await phone.openScreen('Passkeys');
+  await phone.getText('Sign in without a code').waitFor();
+  await phone.captureScreen('passkeys-list-empty');
+
+  await phone.getButton('Add a passkey').last().click();
+  await phone.getButton('Remove Passkey').waitFor();
+  await phone.captureScreen('passkeys-list');
+
+  await phone.pressButton('Remove Passkey');
+  await phone.captureScreen('passkeys-list-remove');
+
+  await phone.confirmDialog('Remove');
+  await phone.getButton('Remove Passkey').waitFor({ state: 'hidden' });
+  await phone.account.call('POST /auth/sign-out');
+  await phone.pressButton('Use a passkey');
+  await phone.getText(/That passkey has been removed/).waitFor();
+  await phone.captureScreen('passkeys-sign-in-error');
+});
+
+for (const [state, beforeLoad] of Object.entries({
+  loading: phone => phone.stallRequests('/me/passkeys'),
+  error: phone => phone.failRequests('/me/passkeys'),
+})) {
+  test(`passkeys, ${state}`, async ({ openPhone }) => {
+    const phone = await openPhone(LOGINS.attendee, { beforeLoad });
+    await phone.openScreen('Passkeys');
+    if (state === 'error') {
+      await phone.getButton('Retry').waitFor();
+    }
+    await phone.captureScreen(`passkeys-list-${state}`);
+  });
+}

@@ -1,0 +1,5 @@
+import { PasskeysScreen } from './PasskeysScreen';
+
+export const passkeysArea = {
+  screens: { Passkeys: PasskeysScreen },
+};
