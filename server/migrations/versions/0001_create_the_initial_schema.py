@@ -142,6 +142,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_exhibitors")),
     )
     op.create_table(
+        "polls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "open", "closed", name="pollstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_polls_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_polls")),
+    )
+    op.create_index(op.f("ix_polls_session_id"), "polls", ["session_id"], unique=False)
+    op.create_table(
         "lead_exports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("exhibitor_id", sa.Uuid(), nullable=False),
@@ -155,6 +173,18 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lead_exports")),
+    )
+    op.create_table(
+        "poll_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["polls.id"], name=op.f("fk_poll_options_poll_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_options")),
+        sa.UniqueConstraint("poll_id", "id", name=op.f("uq_poll_options_poll_id_id")),
     )
     op.create_table(
         "users",
@@ -452,6 +482,52 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
     op.create_table(
+        "questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("anonymous", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "hidden", name="questionstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("upvote_count", sa.Integer(), nullable=False),
+        sa.Column("upvote_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("upvote_count >= 0", name=op.f("ck_questions_upvote_count")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_questions_author_id")),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_questions_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
+        sa.UniqueConstraint(
+            "session_id", "author_id", "text", name=op.f("uq_questions_session_id_author_id_text")
+        ),
+    )
+    op.create_index(op.f("ix_questions_author_id"), "questions", ["author_id"], unique=False)
+    op.create_table(
+        "ratings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars")),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_ratings_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ratings_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "session_id", name=op.f("pk_ratings")),
+    )
+    op.create_index(op.f("ix_ratings_session_id"), "ratings", ["session_id"], unique=False)
+    op.create_table(
         "reservations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -590,6 +666,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stand_views_user_id"), "stand_views", ["user_id"], unique=False)
     op.create_table(
+        "votes",
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("option_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["poll_id", "option_id"],
+            ["poll_options.poll_id", "poll_options.id"],
+            name=op.f("fk_votes_poll_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_votes_user_id")),
+        sa.PrimaryKeyConstraint("poll_id", "user_id", name=op.f("pk_votes")),
+    )
+    op.create_index(op.f("ix_votes_option_id"), "votes", ["option_id"], unique=False)
+    op.create_table(
         "waitlist_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -714,6 +806,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "conversation_id", name=op.f("pk_read_marks")),
     )
     op.create_table(
+        "upvotes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["questions.id"],
+            name=op.f("fk_upvotes_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_upvotes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "question_id", name=op.f("pk_upvotes")),
+    )
+    op.create_index(op.f("ix_upvotes_question_id"), "upvotes", ["question_id"], unique=False)
+    op.create_table(
         "message_reports",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -759,6 +865,8 @@ def downgrade() -> None:
         postgresql_where="resolved_at IS NULL",
     )
     op.drop_table("message_reports")
+    op.drop_index(op.f("ix_upvotes_question_id"), table_name="upvotes")
+    op.drop_table("upvotes")
     op.drop_table("read_marks")
     op.drop_index(
         op.f("ix_notification_reads_notification_row_id"), table_name="notification_reads"
@@ -771,6 +879,8 @@ def downgrade() -> None:
     op.drop_table("lead_operations")
     op.drop_index(op.f("ix_waitlist_entries_user_id"), table_name="waitlist_entries")
     op.drop_table("waitlist_entries")
+    op.drop_index(op.f("ix_votes_option_id"), table_name="votes")
+    op.drop_table("votes")
     op.drop_index(op.f("ix_stand_views_user_id"), table_name="stand_views")
     op.drop_table("stand_views")
     op.drop_index(op.f("ix_sign_in_codes_user_id"), table_name="sign_in_codes")
@@ -786,6 +896,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reservations_user_id"), table_name="reservations")
     op.drop_index(op.f("ix_reservations_session_id"), table_name="reservations")
     op.drop_table("reservations")
+    op.drop_index(op.f("ix_ratings_session_id"), table_name="ratings")
+    op.drop_table("ratings")
+    op.drop_index(op.f("ix_questions_author_id"), table_name="questions")
+    op.drop_table("questions")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")
     op.drop_index(
@@ -814,7 +928,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_photo_id"), table_name="users")
     op.drop_index(op.f("ix_users_exhibitor_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("poll_options")
     op.drop_table("lead_exports")
+    op.drop_index(op.f("ix_polls_session_id"), table_name="polls")
+    op.drop_table("polls")
     op.drop_table("exhibitors")
     op.drop_table("sessions")
     op.drop_table("redeemed_challenges")

@@ -1,0 +1,1 @@
+"""Live polls: editing, voting and results."""

@@ -1,0 +1,1 @@
+"""Session Q&A: questions, upvotes and moderation."""

@@ -1,0 +1,1 @@
+"""Session ratings, and their summaries for speakers and organizers."""
