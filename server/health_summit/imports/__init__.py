@@ -1,0 +1,1 @@
+"""Imports of participant lists and programmes: preview first, then one transaction."""

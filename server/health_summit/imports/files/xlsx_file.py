@@ -1,0 +1,73 @@
+"""Reads Excel workbooks."""
+
+from collections.abc import Iterator
+from contextlib import closing
+from io import BytesIO
+from zipfile import ZipFile
+
+from openpyxl import load_workbook
+from openpyxl.worksheet.worksheet import Worksheet
+
+from health_summit.imports.files.columns import ColumnSpec
+from health_summit.imports.files.table import (
+    MAX_COLUMN_COUNT,
+    Row,
+    Table,
+    collect_rows,
+    score_header,
+    split_header,
+)
+from health_summit.imports.files.text import build_unreadable_error
+from health_summit.imports.report import ImportRefusedError, Note, NoteCode
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+MAX_EXPANDED_BYTES = 100 * 1024 * 1024
+LAST_EXCEL_ROW = 1_048_576
+
+
+def read_xlsx(content: bytes, spec: ColumnSpec) -> Table:
+    """Read the visible sheet that has the most headers of `spec`."""
+    try:
+        require_bounded_size(content)
+        with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
+            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+            return read_best_sheet(sheets, spec)
+    except ImportRefusedError:
+        raise
+    except Exception as error:
+        # openpyxl has no error class of its own: a damaged file raises any of a dozen others.
+        raise build_unreadable_error() from error
+
+
+def require_bounded_size(content: bytes) -> None:
+    # `zipfile` never reads past a member's declared size, so the sum is a true bound.
+    with ZipFile(BytesIO(content)) as archive:
+        expanded_size = sum(member.file_size for member in archive.infolist())
+    if expanded_size > MAX_EXPANDED_BYTES:
+        raise ImportRefusedError(
+            "import_workbook_too_large",
+            f"The workbook expands to {expanded_size} bytes; the limit is {MAX_EXPANDED_BYTES}.",
+        )
+
+
+def read_best_sheet(sheets: list[Worksheet], spec: ColumnSpec) -> Table:
+    scores = {sheet: score_header(iterate_rows(sheet), spec) for sheet in sheets}
+    best_sheet = max(sheets, key=lambda sheet: scores[sheet])
+    headers, rows = split_header(iterate_rows(best_sheet), spec)
+    table = Table(headers, collect_rows(rows))
+    ignored_titles = [
+        sheet.title for sheet in sheets if sheet is not best_sheet and any(scores[sheet])
+    ]
+    if ignored_titles:
+        table.notes.append(Note(NoteCode.SHEETS_IGNORED, value=", ".join(ignored_titles)))
+    return table
+
+
+def iterate_rows(sheet: Worksheet) -> Iterator[Row]:
+    """Yield each row that has a value, without its trailing empty cells."""
+    # Explicit bounds, because exporters declare wrong dimensions.
+    rows = sheet.iter_rows(max_row=LAST_EXCEL_ROW, max_col=MAX_COLUMN_COUNT, values_only=True)
+    for line, cells in enumerate(rows, start=1):
+        if any(cells) and any(str(cell).strip() for cell in filter(None, cells)):
+            last_index = max(index for index, cell in enumerate(cells) if cell is not None)
+            yield Row(line, cells[: last_index + 1])
