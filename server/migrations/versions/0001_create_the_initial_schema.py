@@ -47,6 +47,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_event")),
     )
     op.create_table(
+        "import_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("participants", "programme", name="importkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "reading",
+                "ready",
+                "importing",
+                "done",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("column_overrides", sa.JSON(), nullable=False),
+        sa.Column("preview", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("counts", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("lost_reservation_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("error", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
+    )
+    op.create_table(
         "list_versions",
         sa.Column(
             "name",
@@ -140,6 +171,23 @@ def upgrade() -> None:
             ["logo_id"], ["media.id"], name=op.f("fk_exhibitors_logo_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_exhibitors")),
+    )
+    op.create_table(
+        "import_pages",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "add", "update", "skip", "unchanged", name="action", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("rows", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["import_jobs.id"], name=op.f("fk_import_pages_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("job_id", "action", "index", name=op.f("pk_import_pages")),
     )
     op.create_table(
         "polls",
@@ -294,6 +342,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False
+    )
+    op.create_table(
+        "imported_speakers",
+        sa.Column("reference_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_imported_speakers_user_id")
+        ),
+        sa.PrimaryKeyConstraint("reference_hash", name=op.f("pk_imported_speakers")),
     )
     op.create_table(
         "leads",
@@ -918,6 +975,7 @@ def downgrade() -> None:
     op.drop_table("meetings")
     op.drop_index(op.f("ix_leads_user_id"), table_name="leads")
     op.drop_table("leads")
+    op.drop_table("imported_speakers")
     op.drop_index(op.f("ix_conversations_second_user_id"), table_name="conversations")
     op.drop_table("conversations")
     op.drop_table("contact_withdrawals")
@@ -932,12 +990,14 @@ def downgrade() -> None:
     op.drop_table("lead_exports")
     op.drop_index(op.f("ix_polls_session_id"), table_name="polls")
     op.drop_table("polls")
+    op.drop_table("import_pages")
     op.drop_table("exhibitors")
     op.drop_table("sessions")
     op.drop_table("redeemed_challenges")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("list_versions")
+    op.drop_table("import_jobs")
     op.drop_table("event")
     op.drop_table("deleted_emails")
     op.drop_table("categories")

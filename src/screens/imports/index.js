@@ -1,1 +1,3 @@
-export const importsArea = {};
+import { ImportScreen } from './ImportScreen';
+
+export const importsArea = { organizerScreens: { Import: ImportScreen } };

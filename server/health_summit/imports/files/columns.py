@@ -41,4 +41,5 @@ class ColumnSpec:
 
 
 def normalize_header(header: str) -> str:
-    return normalize_words(header).replace(" ", "")
+    # Eventbrite's "Attendee #" is not "Attendee".
+    return normalize_words(header.replace("#", "number")).replace(" ", "")

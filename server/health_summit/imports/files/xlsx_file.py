@@ -1,8 +1,9 @@
 """Reads Excel workbooks."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import closing
 from io import BytesIO
+from typing import cast
 from zipfile import ZipFile
 
 from openpyxl import load_workbook
@@ -31,7 +32,7 @@ def read_xlsx(content: bytes, spec: ColumnSpec) -> Table:
         require_bounded_size(content)
         with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
             sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-            return read_best_sheet(sheets, spec)
+            return read_best_sheet(cast(list[Worksheet], sheets), spec)
     except ImportRefusedError:
         raise
     except Exception as error:
@@ -50,7 +51,7 @@ def require_bounded_size(content: bytes) -> None:
         )
 
 
-def read_best_sheet(sheets: list[Worksheet], spec: ColumnSpec) -> Table:
+def read_best_sheet(sheets: Sequence[Worksheet], spec: ColumnSpec) -> Table:
     scores = {sheet: score_header(iterate_rows(sheet), spec) for sheet in sheets}
     best_sheet = max(sheets, key=lambda sheet: scores[sheet])
     headers, rows = split_header(iterate_rows(best_sheet), spec)

@@ -3,6 +3,7 @@
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from functools import partial
+from typing import Any
 from uuid import uuid4
 
 from health_summit.accounts.models import Role
@@ -106,7 +107,9 @@ def plan_addition(row: ParticipantRow) -> UserValues:
 def plan_update(row: ParticipantRow, user: UserValues) -> UserValues:
     """Return `user` with the changes from `row` that an import may make."""
     stored = user._asdict()
-    changes = {name: value for name, value in row.profile.items() if value != stored[name]}
+    changes: dict[str, Any] = {
+        name: value for name, value in row.profile.items() if value != stored[name]
+    }
     if changes and user.is_onboarded:
         row.result.notes.append(Note(NoteCode.PROFILE_KEPT))
         changes = {}
@@ -122,7 +125,7 @@ def plan_update(row: ParticipantRow, user: UserValues) -> UserValues:
     row.result.action = Action.UPDATE if changes else Action.UNCHANGED
     row.result.values["role"] = str(changes.get("role", user.role))
     row.result.previous_values = {name: str(stored[name] or "") for name in changes}
-    return UserValues(**(stored | changes))
+    return user._replace(**changes)
 
 
 def write_participants(new_users: list[UserValues], changed_users: list[UserValues]) -> None:

@@ -15,7 +15,7 @@ from health_summit.imports.programme.times import (
 )
 from health_summit.imports.report import ImportRefusedError, NoteCode, RowError
 
-# "09:00–10:30", but not "2027-05-14" or an offset such as "09:00-05:00" after a date.
+# "09:00-10:30", but not "2027-05-14" or an offset such as "09:00-05:00" after a date.
 TIME_RANGE = re.compile(r"(\d[\d:.hapm ]*?) ?(?:[-–—]|to) ?(\d[\d:.hapmur ]*)", re.IGNORECASE)
 # An end before the start means "after midnight" only for a session of at most this length.
 MAX_OVERNIGHT_DURATION = timedelta(hours=8)

@@ -45,7 +45,9 @@ def plan_programme(records: Iterable[Record], *, will_write: bool) -> Plan:
     moves = plan_seat_moves(get_new_intervals(changes))
     report_lost_seats(changes, moves)
 
-    plan = Plan([record.result for record in records], partial(write_programme, changes, resolver, moves))
+    plan = Plan(
+        [record.result for record in records], partial(write_programme, changes, resolver, moves)
+    )
     plan.lost_reservation_ids = {reservation.id for reservation in moves.lost_reservations}
     if unlisted_count := len(sessions) - len(matches):
         plan.notes.append(Note(NoteCode.SESSIONS_NOT_IN_FILE, value=str(unlisted_count)))
@@ -102,7 +104,9 @@ def report_lost_seats(changes: Iterable[SessionChange], moves: SeatMoves) -> Non
             change.row.result.notes.insert(0, note)
 
 
-def write_programme(changes: Sequence[SessionChange], resolver: SpeakerResolver, moves: SeatMoves) -> None:
+def write_programme(
+    changes: Sequence[SessionChange], resolver: SpeakerResolver, moves: SeatMoves
+) -> None:
     resolver.write_users()
     moves.stage_intervals()
     for change in changes:

@@ -1,0 +1,132 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CardList,
+  Chip,
+  ChipGroup,
+  Column,
+  ListSkeleton,
+  QueryView,
+  Screen,
+} from '../../../components';
+import { useFeedback } from '../../../contexts/FeedbackContext';
+import { useConfirmImport, useImportRows } from '../../../hooks/useImports';
+import { PreviewRow } from './PreviewRow';
+import { PreviewSummary } from './PreviewSummary';
+
+const ACTIONS = ['add', 'update', 'skip', 'unchanged'];
+
+export function PreviewStep({
+  header,
+  job,
+  fileName,
+  isRefreshing,
+  onChooseFile,
+}) {
+  const { t } = useTranslation();
+  const [chosenAction, setChosenAction] = useState(null);
+  const actions = ACTIONS.filter(each => job.counts[each] > 0);
+  const preferredAction =
+    chosenAction ?? (job.preview.lostSeatCount > 0 && 'update');
+  const action = actions.includes(preferredAction)
+    ? preferredAction
+    : actions[0];
+  const rowsQuery = useImportRows(job, action);
+
+  return (
+    <Screen
+      header={header}
+      offlineMessage={t('common.offline')}
+      footer={<ConfirmButton job={job} isRefreshing={isRefreshing} />}
+    >
+      <CardList
+        data={isRefreshing ? [] : rowsQuery.data}
+        keyExtractor={row => `${action}:${row.line}`}
+        renderItem={({ item }) => (
+          <PreviewRow job={job} action={action} row={item} />
+        )}
+        onEndReached={() =>
+          rowsQuery.hasNextPage &&
+          rowsQuery.fetchNextPage({ cancelRefetch: false })
+        }
+        ListHeaderComponent={
+          <Column gap="md">
+            <PreviewSummary
+              job={job}
+              fileName={fileName}
+              isRefreshing={isRefreshing}
+              onChooseFile={onChooseFile}
+            />
+            <ChipGroup role="radiogroup">
+              {actions.map(each => (
+                <Chip
+                  key={each}
+                  role="radio"
+                  label={t(`imports.actions.${each}`, {
+                    total: job.counts[each].toLocaleString('en'),
+                  })}
+                  isSelected={each === action}
+                  onPress={() => setChosenAction(each)}
+                />
+              ))}
+            </ChipGroup>
+          </Column>
+        }
+        ListEmptyComponent={
+          action && (
+            <QueryView query={rowsQuery}>{() => <ListSkeleton />}</QueryView>
+          )
+        }
+        ListFooterComponent={
+          rowsQuery.isFetchNextPageError && (
+            <Button
+              variant="text"
+              label={t('imports.showMore')}
+              onPress={() => rowsQuery.fetchNextPage()}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function ConfirmButton({ job, isRefreshing }) {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useFeedback();
+  const confirmation = useConfirmImport(job.id);
+  const count = job.counts.add + job.counts.update;
+
+  async function confirmImport() {
+    const { lostSeatCount } = job.preview;
+    const isAccepted =
+      lostSeatCount === 0 ||
+      (await requestConfirmation({
+        title: t('imports.releaseTitle', { count: lostSeatCount }),
+        body: t('imports.releaseBody'),
+        confirmLabel: t('imports.releaseConfirm'),
+        isDestructive: true,
+      }));
+    if (isAccepted) {
+      confirmation.mutate();
+    }
+  }
+
+  return (
+    <Button
+      label={
+        count
+          ? t(`imports.${job.kind}.confirm`, {
+              count,
+              total: count.toLocaleString('en'),
+            })
+          : t('imports.nothingToImport')
+      }
+      disabled={count === 0 || isRefreshing}
+      isBusy={confirmation.isPending}
+      onPress={confirmImport}
+    />
+  );
+}
