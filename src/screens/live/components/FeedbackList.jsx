@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppText,
+  Card,
+  CardList,
+  combineQueries,
+  Icon,
+  QueryView,
+  Row,
+  Tag,
+} from '../../../components';
+import { useEventTime } from '../../../hooks/useEvent';
+import { useNow } from '../../../hooks/useNow';
+import { useSessions } from '../../../hooks/useProgramme';
+import { colors, tones } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
+import { isInProgress } from '../../../utils/time';
+
+function joinFeedback(sessions, feedbackList) {
+  const feedbackById = new Map(
+    feedbackList.map(feedback => [feedback.sessionId, feedback]),
+  );
+  return sessions
+    .filter(session => feedbackById.has(session.id))
+    .map(session => ({ ...session, ...feedbackById.get(session.id) }));
+}
+
+/** The sessions of `feedbackQuery` with their counts. `selectItems` filters and orders them. */
+export function FeedbackList({
+  feedbackQuery,
+  selectItems = items => items,
+  emptyState,
+  onOpen,
+}) {
+  const now = useNow();
+  const query = combineQueries(useSessions(), feedbackQuery);
+  return (
+    <QueryView query={query} isPadded>
+      {([sessions, feedbackList]) => (
+        <CardList
+          data={selectItems(joinFeedback(sessions, feedbackList))}
+          onRefresh={feedbackQuery.refetch}
+          renderItem={({ item }) => (
+            <FeedbackCard
+              item={item}
+              now={now}
+              onPress={() => onOpen(item.id)}
+            />
+          )}
+          ListEmptyComponent={emptyState}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function FeedbackCard({ item, now, onPress }) {
+  const { t } = useTranslation();
+  const eventTime = useEventTime();
+  const { ratingCount, averageStars, openQuestionCount } = item;
+  const isCancelled = item.status === 'cancelled';
+  return (
+    <Card onPress={onPress}>
+      <Row isSpread>
+        <AppText variant="secondary">
+          {joinDetails(eventTime.formatInterval(item), item.room)}
+        </AppText>
+        {isCancelled && (
+          <Tag label={t('live.feedback.cancelled')} tone={tones.neutral} />
+        )}
+        {!isCancelled && isInProgress(item, now) && (
+          <Tag label={t('live.feedback.live')} tone={tones.danger} hasDot />
+        )}
+      </Row>
+      <Row isSpread>
+        <AppText variant="cardTitle" numberOfLines={3}>
+          {item.title}
+        </AppText>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+      <Row isSpread wraps>
+        <Row gap="xs">
+          <Icon
+            name={ratingCount ? 'star' : 'star-outline'}
+            size={16}
+            color={ratingCount ? colors.star : colors.secondary}
+          />
+          {ratingCount > 0 && (
+            <AppText variant="control">{averageStars.toFixed(1)}</AppText>
+          )}
+          <AppText variant="secondary">
+            {t('live.feedback.ratingCount', { count: ratingCount })}
+          </AppText>
+        </Row>
+        {openQuestionCount > 0 && (
+          <Tag
+            label={t('live.questions.openCount', { count: openQuestionCount })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
