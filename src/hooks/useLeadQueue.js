@@ -1,7 +1,9 @@
 import { useSyncExternalStore } from 'react';
 
 import { useAdapters } from '../contexts/AdaptersContext';
-import { createLeadQueue, getTargetKey } from '../services/leadQueue';
+import { useFeedback } from '../contexts/FeedbackContext';
+import { createLeadQueue } from '../services/leadQueue';
+import { getTargetKey } from '../utils/leadEntries';
 import { useCurrentUser } from './useAccount';
 
 // One queue per storage and user, also across sign-ins, so that its writes never interleave.
@@ -18,6 +20,23 @@ export function useLeadQueue() {
     queuesByStorage.set(storage, queues);
   }
   return queues[userId];
+}
+
+/** Returns `writeQueue(queue => promise)`, which resolves to whether the write was stored and shows a failure. */
+export function useQueueWriter() {
+  const queue = useLeadQueue();
+  const { crashReporter } = useAdapters();
+  const { showError } = useFeedback();
+  return async function writeQueue(write) {
+    try {
+      await write(queue);
+      return true;
+    } catch (error) {
+      crashReporter.reportError(error);
+      showError({ code: 'lead_storage_failed' });
+      return false;
+    }
+  };
 }
 
 export function useQueuedOperations() {

@@ -1,4 +1,5 @@
 import { createStore } from '../utils/createStore';
+import { getTargetKey } from '../utils/leadEntries';
 import { getAuthenticatedUserId } from './apiClient';
 import { isRejection } from './apiError';
 import { editLead, recordScan } from './leadsApi';
@@ -13,11 +14,6 @@ import { editLead, recordScan } from './leadsApi';
  * @typedef {object} Target Either a badge (`code`, `source`, `exhibitorId`) or a known lead (`leadId`, `name`).
  * @property {string} capturedAt
  */
-
-/** Returns the key that all operations on one badge or one lead share. */
-export function getTargetKey(target) {
-  return target.leadId ?? target.code;
-}
 
 function createOperationId() {
   return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
@@ -34,7 +30,7 @@ function sendOperation({ id, target, changes }) {
  * Creates the durable queue of `userId`'s scans and edits. It has its own key in
  * `storage`, which sign-out leaves in place.
  */
-export function createLeadQueue({ storage, userId, send = sendOperation }) {
+export function createLeadQueue({ storage, userId }) {
   const storageKey = `leadQueue:${userId}`;
   /** The stored operations, oldest first. */
   const operationsStore = createStore([]);
@@ -61,7 +57,7 @@ export function createLeadQueue({ storage, userId, send = sendOperation }) {
   async function uploadOperation(operation) {
     let result;
     try {
-      result = await send(operation);
+      result = await sendOperation(operation);
     } catch (error) {
       if (!isRejection(error)) {
         throw error;
