@@ -1,3 +1,7 @@
+import { getDeviceState, updateDeviceState } from './adapters/deviceState';
+
+// A longer delay overflows, and the timer fires at once.
+const MAX_TIMER_DELAY_MS = 2147483647;
 const BANNER_DURATION_MS = 20000;
 
 /** Records registrations, and shows each reminder at its trigger time as a banner. */
@@ -11,7 +15,12 @@ export class FakePushGateway {
 
   register = async () => {
     this.registrations.push(Date.now());
+    return null;
   };
+
+  hasExactAlarms = async () => getDeviceState().hasExactAlarms ?? true;
+
+  openAlarmSettings = async () => updateDeviceState({ hasExactAlarms: true });
 
   onOpen = listener => {
     this.#openListeners.add(listener);
@@ -20,13 +29,15 @@ export class FakePushGateway {
 
   replaceReminders = async reminders => {
     this.#timers.forEach(clearTimeout);
+    // As on the phone, a pending reminder that has become overdue fires at once.
+    const pendingIds = this.reminders.map(({ id }) => id);
     this.reminders = reminders.filter(
-      ({ triggerAt }) => triggerAt > Date.now(),
+      ({ id, triggerAt }) => triggerAt > Date.now() || pendingIds.includes(id),
     );
     this.#timers = this.reminders.map(reminder =>
       setTimeout(
         () => this.#fireReminder(reminder),
-        reminder.triggerAt - Date.now(),
+        Math.min(reminder.triggerAt - Date.now(), MAX_TIMER_DELAY_MS),
       ),
     );
   };

@@ -6,61 +6,71 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 
+import { i18n } from '../i18n';
 import { accents } from '../theme';
 
 const CHANNEL_ID = 'reminders';
 // iOS keeps 64 pending notifications per app, and Notifee 50 on Android.
 const MAX_PENDING_REMINDERS = 50;
 
-async function selectAlarmType() {
+async function hasExactAlarms() {
   const { android } = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.ENABLED
-    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
 function createChannel() {
   return notifee.createChannel({
     id: CHANNEL_ID,
-    name: 'Session reminders',
+    name: i18n.t('notifications.settings.reminders'),
     importance: AndroidImportance.HIGH,
   });
 }
 
-function scheduleReminder({ id, sessionId, title, body, triggerAt }, type) {
-  return notifee.createTriggerNotification(
-    {
-      id,
-      title,
-      body,
-      data: { sessionId },
-      android: {
-        channelId: CHANNEL_ID,
-        smallIcon: 'ic_notification',
-        color: accents.participant.color,
-        pressAction: { id: 'default' },
-      },
-      ios: { sound: 'default' },
+function buildNotification({ id, sessionId, title, body }) {
+  return {
+    id,
+    title,
+    body,
+    data: { sessionId },
+    android: {
+      channelId: CHANNEL_ID,
+      smallIcon: 'ic_notification',
+      color: accents.participant.color,
+      pressAction: { id: 'default' },
     },
-    {
-      type: TriggerType.TIMESTAMP,
-      timestamp: triggerAt,
-      alarmManager: { type },
-    },
-  );
+    ios: { sound: 'default' },
+  };
 }
 
 async function scheduleReminders(reminders) {
   await createChannel();
-  const alarmType = await selectAlarmType();
+  const alarmType = (await hasExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  const pendingIds = await notifee.getTriggerNotificationIds();
   await notifee.cancelTriggerNotifications();
-  const earliestReminders = reminders
-    .filter(({ triggerAt }) => triggerAt > Date.now())
+
+  const now = Date.now();
+  // An inexact alarm can be late, and a clock correction can move a trigger into the past.
+  const overdueReminders = reminders.filter(
+    ({ id, triggerAt }) => triggerAt <= now && pendingIds.includes(id),
+  );
+  const futureReminders = reminders
+    .filter(({ triggerAt }) => triggerAt > now)
     .sort((first, second) => first.triggerAt - second.triggerAt)
     .slice(0, MAX_PENDING_REMINDERS);
-  await Promise.all(
-    earliestReminders.map(reminder => scheduleReminder(reminder, alarmType)),
-  );
+  await Promise.all([
+    ...futureReminders.map(reminder =>
+      notifee.createTriggerNotification(buildNotification(reminder), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: reminder.triggerAt,
+        alarmManager: { type: alarmType },
+      }),
+    ),
+    ...overdueReminders.map(reminder =>
+      notifee.displayNotification(buildNotification(reminder)),
+    ),
+  ]);
 }
 
 /** Creates the gateway that schedules reminders on the phone. Call it once, at start-up. */
@@ -98,9 +108,13 @@ export function createPushGateway() {
     .then(initial => deliverTap(initial?.notification));
 
   return {
+    /** Resolves to a vendor's push token, which local notifications do not have. */
     async register() {
       await createChannel();
+      return null;
     },
+    hasExactAlarms,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     onOpen(listener) {
       openListener = listener;
       if (pendingSessionId) {

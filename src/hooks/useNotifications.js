@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import * as notificationsApi from '../services/notificationsApi';
 import { INLINE_ERRORS, PERSISTED } from '../services/queryClient';
 
-export const notificationsQuery = {
+const notificationsQuery = {
   queryKey: ['notifications'],
   queryFn: notificationsApi.fetchNotifications,
   ...PERSISTED,
@@ -26,6 +26,21 @@ function countUnread(notifications) {
 
 export function useUnreadNotificationCount() {
   return useQuery({ ...notificationsQuery, select: countUnread }).data ?? 0;
+}
+
+/** Returns a function that puts a notification from the socket at the top of the inbox. */
+export function useAddNotification() {
+  const queryClient = useQueryClient();
+  const { queryKey } = notificationsQuery;
+  return function addNotification(notification) {
+    queryClient.setQueryData(queryKey, notifications =>
+      !notifications || notifications.some(({ id }) => id === notification.id)
+        ? undefined
+        : [notification, ...notifications],
+    );
+    // A response that is under way may predate the notification.
+    queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+  };
 }
 
 /** Marks a list of notification ids as read. A failure is silent: they stay unread. */

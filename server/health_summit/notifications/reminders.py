@@ -43,23 +43,18 @@ def record_reminder(session: Session) -> None:
         select(ScheduleItem.user_id).filter_by(session_id=session.id),
         select(SessionSpeaker.user_id).filter_by(session_id=session.id),
     )
+    is_enabled = build_enabled_condition(NotificationSettings.reminders)
+    deliver_copies(build_reminder(session), and_(User.id.in_(planned_user_ids), is_enabled))
+
+
+def build_reminder(session: Session) -> Notification:
     start_text = f"Starts at {session.start.astimezone(get_event().zone):%H:%M}"
-    template = Notification(
-        id=build_reminder_id(session),
+    return Notification(
+        # The app derives the same id. It changes when the session moves.
+        id=f"reminder:{session.id}:{int(session.start.timestamp())}",
         kind=NotificationKind.REMINDER,
         title=session.title,
         body=f"{start_text} · {session.room}" if session.room else start_text,
         session_id=session.id,
         sent_at=get_now(),
     )
-    deliver_copies(
-        template,
-        and_(
-            User.id.in_(planned_user_ids), build_enabled_condition(NotificationSettings.reminders)
-        ),
-    )
-
-
-def build_reminder_id(session: Session) -> str:
-    """Return the id that the app also derives. It changes when `session` moves."""
-    return f"reminder:{session.id}:{int(session.start.timestamp())}"

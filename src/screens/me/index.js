@@ -1,1 +1,15 @@
-export const meArea = {};
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { EventInfoScreen } from './EventInfoScreen';
+import { FileCleanup } from './FileCleanup';
+import { MeScreen } from './MeScreen';
+import { ShareGraphicScreen } from './ShareGraphicScreen';
+
+export const meArea = {
+  tab: { name: 'Me', icon: 'person-circle', component: MeScreen },
+  screens: {
+    ShareGraphic: ShareGraphicScreen,
+    EventInfo: EventInfoScreen,
+    DeleteAccount: DeleteAccountScreen,
+  },
+  BackgroundSync: FileCleanup,
+};

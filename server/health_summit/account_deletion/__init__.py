@@ -1,0 +1,1 @@
+"""Deletes accounts. Other features erase their data through the `user_deleting` signal."""

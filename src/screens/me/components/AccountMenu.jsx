@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { ListGroup, ListRow } from '../../../components';
+import { useAuth } from '../../../contexts/AuthContext';
+import { useFeedback } from '../../../contexts/FeedbackContext';
+import { useCurrentUser } from '../../../hooks/useAccount';
+import { useUnsyncedLeadCount } from '../../../hooks/useLeadQueue';
+import { tones } from '../../../theme';
+
+export function AccountMenu() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { signOut } = useAuth();
+  const { requestConfirmation } = useFeedback();
+  const { email } = useCurrentUser();
+  const unsyncedCount = useUnsyncedLeadCount();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  async function confirmSignOut() {
+    const isConfirmed = await requestConfirmation({
+      title: t('me.signOut.title'),
+      body: unsyncedCount
+        ? t('me.signOut.unsyncedBody', { count: unsyncedCount })
+        : t('me.signOut.body'),
+      confirmLabel: t('common.signOut'),
+      isDestructive: unsyncedCount > 0,
+    });
+    if (isConfirmed) {
+      setIsSigningOut(true);
+      await signOut();
+    }
+  }
+
+  return (
+    <ListGroup title={t('me.menu.account')}>
+      <ListRow
+        icon="log-out-outline"
+        tone={tones.neutral}
+        label={t('common.signOut')}
+        hint={email}
+        trailing={
+          isSigningOut && (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={tones.neutral.color}
+            />
+          )
+        }
+        onPress={isSigningOut ? undefined : confirmSignOut}
+      />
+      <ListRow
+        icon="trash-outline"
+        label={t('me.deleteAccount.title')}
+        isDestructive
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </ListGroup>
+  );
+}
