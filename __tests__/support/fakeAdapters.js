@@ -15,7 +15,9 @@ export function createMemoryStorage() {
 function createFakePushGateway() {
   const openListeners = new Set();
   return {
-    register: jest.fn(async () => {}),
+    register: jest.fn(async () => null),
+    hasExactAlarms: jest.fn(async () => true),
+    openAlarmSettings: jest.fn(async () => {}),
     replaceReminders: jest.fn(async () => {}),
     clear: jest.fn(async () => {}),
     onOpen(listener) {

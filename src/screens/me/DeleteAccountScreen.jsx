@@ -61,7 +61,9 @@ export function DeleteAccountScreen() {
         <AppText role="heading" variant="heading">
           {t('me.deleteAccount.heading')}
         </AppText>
-        <AppText variant="bodySmall">{t('me.deleteAccount.intro', { email })}</AppText>
+        <AppText variant="bodySmall">
+          {t('me.deleteAccount.intro', { email })}
+        </AppText>
       </Column>
       {unsyncedCount > 0 && (
         <Notice
@@ -69,8 +71,16 @@ export function DeleteAccountScreen() {
           message={t('me.deleteAccount.unsynced', { count: unsyncedCount })}
         />
       )}
-      <DataGroup title={t('me.deleteAccount.removedTitle')} icons={REMOVED_DATA_ICONS} tone={tones.danger} />
-      <DataGroup title={t('me.deleteAccount.keptTitle')} icons={RETAINED_DATA_ICONS} tone={tones.neutral} />
+      <DataGroup
+        title={t('me.deleteAccount.removedTitle')}
+        icons={REMOVED_DATA_ICONS}
+        tone={tones.danger}
+      />
+      <DataGroup
+        title={t('me.deleteAccount.keptTitle')}
+        icons={RETAINED_DATA_ICONS}
+        tone={tones.neutral}
+      />
     </ScrollScreen>
   );
 }

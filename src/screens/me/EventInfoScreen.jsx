@@ -67,7 +67,10 @@ export function EventInfoScreen() {
           onPress={composeSupportMail}
         />
       </ListGroup>
-      <PolicyCard title={t('me.eventInfo.codeOfConduct')} text={event.codeOfConduct} />
+      <PolicyCard
+        title={t('me.eventInfo.codeOfConduct')}
+        text={event.codeOfConduct}
+      />
       <PolicyCard title={t('me.eventInfo.privacy')} text={event.privacyText} />
     </ScrollScreen>
   );

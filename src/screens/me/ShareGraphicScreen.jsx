@@ -1,6 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { Button, Header, Notice, Row, ScrollScreen } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
@@ -47,8 +52,21 @@ export function ShareGraphicScreen({ navigation }) {
         />
       )}
       <Row>
-        <Button fills variant="secondary" icon="download-outline" label={t('common.save')} isBusy={save.isPending} onPress={() => save.mutate()} />
-        <Button fills icon="share-outline" label={t('me.shareGraphic.share')} isBusy={share.isPending} onPress={() => share.mutate()} />
+        <Button
+          fills
+          variant="secondary"
+          icon="download-outline"
+          label={t('common.save')}
+          isBusy={save.isPending}
+          onPress={() => save.mutate()}
+        />
+        <Button
+          fills
+          icon="share-outline"
+          label={t('me.shareGraphic.share')}
+          isBusy={share.isPending}
+          onPress={() => share.mutate()}
+        />
       </Row>
     </>
   );

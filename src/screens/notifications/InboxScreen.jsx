@@ -80,7 +80,10 @@ export function InboxScreen({ navigation }) {
   return (
     <Screen
       header={
-        <Header title={t('notifications.inbox.title')} action={settingsButton} />
+        <Header
+          title={t('notifications.inbox.title')}
+          action={settingsButton}
+        />
       }
     >
       <QueryView query={query} isPadded>

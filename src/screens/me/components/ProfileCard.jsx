@@ -29,7 +29,11 @@ export function ProfileCard({ user }) {
         <Row gap="md">
           <Avatar person={user} size={68} />
           <Column fills gap="xs">
-            <AppText variant="heading" color={colors.onAccent} numberOfLines={3}>
+            <AppText
+              variant="heading"
+              color={colors.onAccent}
+              numberOfLines={3}
+            >
               {user.name}
             </AppText>
             {Boolean(details) && (

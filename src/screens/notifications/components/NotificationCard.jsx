@@ -40,7 +40,10 @@ export function NotificationCard({ notification, isNew, onPress }) {
           <AppText variant="cardTitle" numberOfLines={3}>
             {title}
           </AppText>
-          <AppText variant="secondary" numberOfLines={kind === 'announcement' ? 3 : undefined}>
+          <AppText
+            variant="secondary"
+            numberOfLines={kind === 'announcement' ? 3 : undefined}
+          >
             {body}
           </AppText>
         </Column>

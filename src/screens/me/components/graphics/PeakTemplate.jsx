@@ -6,7 +6,14 @@ import { Column, GradientFill } from '../../../../components';
 import { colors, fonts } from '../../../../theme';
 import { graphicPalettes } from '../../../../theme/graphicPalettes';
 import { joinDetails } from '../../../../utils/text';
-import { CANVAS, GraphicBrand, GraphicCircle, GraphicHeadline, GraphicPhoto, GraphicText } from './GraphicParts';
+import {
+  CANVAS,
+  GraphicBrand,
+  GraphicCircle,
+  GraphicHeadline,
+  GraphicPhoto,
+  GraphicText,
+} from './GraphicParts';
 
 const palette = graphicPalettes.peak;
 const SUN = { x: 388, y: 366 };
@@ -64,10 +71,22 @@ export function PeakTemplate({ person, eventName, dates, venueName }) {
         <GraphicText size={36} fittingLength={23}>
           {person.name}
         </GraphicText>
-        <GraphicText size={20} fittingLength={44} numberOfLines={1} fontFamily={fonts.medium} color={palette.detail}>
+        <GraphicText
+          size={20}
+          fittingLength={44}
+          numberOfLines={1}
+          fontFamily={fonts.medium}
+          color={palette.detail}
+        >
           {joinDetails(person.title, person.company)}
         </GraphicText>
-        <GraphicText size={20} fittingLength={42} numberOfLines={1} fontFamily={fonts.bold} color={palette.emphasis}>
+        <GraphicText
+          size={20}
+          fittingLength={42}
+          numberOfLines={1}
+          fontFamily={fonts.bold}
+          color={palette.emphasis}
+        >
           {joinDetails(dates, venueName)}
         </GraphicText>
       </Column>

@@ -6,7 +6,13 @@ import { Column, GradientFill, Row } from '../../../../components';
 import { colors, fonts, radii } from '../../../../theme';
 import { graphicPalettes } from '../../../../theme/graphicPalettes';
 import { joinDetails } from '../../../../utils/text';
-import { CANVAS, GraphicBrand, GraphicCircle, GraphicPhoto, GraphicText } from './GraphicParts';
+import {
+  CANVAS,
+  GraphicBrand,
+  GraphicCircle,
+  GraphicPhoto,
+  GraphicText,
+} from './GraphicParts';
 
 const palette = graphicPalettes.portrait;
 const HALO_DIAMETERS = [560, 440, 340];
@@ -20,10 +26,23 @@ export function PortraitTemplate({ person, eventName, dates, venueName }) {
     <View style={styles.template}>
       <GradientFill colors={palette.background} direction="vertical" />
       {HALO_DIAMETERS.map(diameter => (
-        <GraphicCircle key={diameter} x={270} y={250} diameter={diameter} color={palette.halo} />
+        <GraphicCircle
+          key={diameter}
+          x={270}
+          y={250}
+          diameter={diameter}
+          color={palette.halo}
+        />
       ))}
       <Svg {...CANVAS} style={styles.pulse}>
-        <Path d={PULSE_PATH} fill="none" stroke={palette.line} strokeWidth={6} strokeLinecap="round" strokeLinejoin="round" />
+        <Path
+          d={PULSE_PATH}
+          fill="none"
+          stroke={palette.line}
+          strokeWidth={6}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       </Svg>
       <View style={styles.brand}>
         <GraphicBrand eventName={eventName} color={palette.ink} />
@@ -36,16 +55,34 @@ export function PortraitTemplate({ person, eventName, dates, venueName }) {
         </GraphicText>
       </View>
       <Column fills gap="xs" style={styles.identity}>
-        <GraphicText size={46} fittingLength={18} color={palette.ink} isCentered>
+        <GraphicText
+          size={46}
+          fittingLength={18}
+          color={palette.ink}
+          isCentered
+        >
           {person.name}
         </GraphicText>
-        <GraphicText size={22} fittingLength={40} fontFamily={fonts.semiBold} color={colors.body} isCentered>
+        <GraphicText
+          size={22}
+          fittingLength={40}
+          fontFamily={fonts.semiBold}
+          color={colors.body}
+          isCentered
+        >
           {joinDetails(person.title, person.company)}
         </GraphicText>
       </Column>
       <Row isSpread gap="xl" style={styles.footer}>
-        <GraphicText size={22} style={styles.dates}>{dates}</GraphicText>
-        <GraphicText size={22} fittingLength={20} fontFamily={fonts.medium} style={styles.venue}>
+        <GraphicText size={22} style={styles.dates}>
+          {dates}
+        </GraphicText>
+        <GraphicText
+          size={22}
+          fittingLength={20}
+          fontFamily={fonts.medium}
+          style={styles.venue}
+        >
           {venueName}
         </GraphicText>
       </Row>

@@ -5,7 +5,13 @@ import { Column, GradientFill, Logo, Row } from '../../../../components';
 import { colors, fonts } from '../../../../theme';
 import { graphicPalettes } from '../../../../theme/graphicPalettes';
 import { joinDetails } from '../../../../utils/text';
-import { GraphicBrand, GraphicCircle, GraphicHeadline, GraphicPhoto, GraphicText } from './GraphicParts';
+import {
+  GraphicBrand,
+  GraphicCircle,
+  GraphicHeadline,
+  GraphicPhoto,
+  GraphicText,
+} from './GraphicParts';
 
 const palette = graphicPalettes.pulse;
 
@@ -37,7 +43,13 @@ export function PulseTemplate({ person, eventName, dates, venueName }) {
             <GraphicText size={21} fittingLength={42} fontFamily={fonts.medium}>
               {person.title}
             </GraphicText>
-            <GraphicText size={21} fittingLength={24} numberOfLines={1} fontFamily={fonts.bold} color={palette.emphasis}>
+            <GraphicText
+              size={21}
+              fittingLength={24}
+              numberOfLines={1}
+              fontFamily={fonts.bold}
+              color={palette.emphasis}
+            >
               {person.company}
             </GraphicText>
           </Column>
