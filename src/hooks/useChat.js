@@ -2,14 +2,15 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import * as chatApi from '../services/chatApi';
+import { CONVERSATIONS_KEY } from '../services/chatCache';
 import {
   applyReadMark,
   getUnreadCount,
   isGeneral,
 } from '../utils/conversations';
 
-export const conversationsQuery = {
-  queryKey: ['chat', 'conversations'],
+const conversationsQuery = {
+  queryKey: CONVERSATIONS_KEY,
   async queryFn({ client, queryKey }) {
     const conversations = await chatApi.fetchConversations();
     // The phone's read marks can be ahead of the server's.
@@ -19,7 +20,7 @@ export const conversationsQuery = {
       conversations,
     );
   },
-  // Socket events keep it current; see useChatSync.
+  // Socket events keep it current; see ChatSync.
   staleTime: Infinity,
   meta: { hasOwnCatchUp: true },
 };
@@ -59,6 +60,11 @@ export function useConversation({ conversationId, userId }) {
         : chatApi.openDirectConversation(userId),
     staleTime: 0,
   });
+}
+
+/** Refetches the open conversation, whose `closedReason` may have changed. */
+export function invalidateConversation(queryClient) {
+  return queryClient.invalidateQueries({ queryKey: ['conversation'] });
 }
 
 export function useBlockedPeople() {

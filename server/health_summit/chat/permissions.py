@@ -6,6 +6,8 @@ from health_summit.accounts.models import User
 from health_summit.chat.models import Block, Conversation, Message
 from health_summit.errors import ForbiddenError
 from health_summit.extensions import db
+from health_summit.leads.models import ContactWithdrawal
+from health_summit.leads.permissions import has_active_lead
 
 
 def require_direct_message_permission(sender: User, recipient: User) -> None:
@@ -34,9 +36,28 @@ def find_block_refusal(sender: User, recipient: User) -> str | None:
 
 
 def find_consent_refusal(sender: User, recipient: User) -> str | None:
-    if not recipient.networking_opt_in:
-        return "recipient_not_networking"
-    return None if sender.networking_opt_in else "sender_not_networking"
+    if has_withdrawn(recipient, staff=sender):
+        return "recipient_withdrew_contact"
+    if has_withdrawn(sender, staff=recipient):
+        return "sender_withdrew_contact"
+    if sender.networking_opt_in and recipient.networking_opt_in:
+        return None
+    if is_lead(recipient, staff=sender):
+        return None
+    if is_lead(sender, staff=recipient) and has_written_to(recipient, sender):
+        return None
+    return "sender_not_networking" if recipient.networking_opt_in else "recipient_not_networking"
+
+
+def is_lead(user: User, *, staff: User) -> bool:
+    return staff.exhibitor_id is not None and has_active_lead(staff.exhibitor_id, user.id)
+
+
+def has_withdrawn(user: User, *, staff: User) -> bool:
+    if staff.exhibitor_id is None:
+        return False
+    withdrawal_key = {"exhibitor_id": staff.exhibitor_id, "user_id": user.id}
+    return db.session.get(ContactWithdrawal, withdrawal_key) is not None
 
 
 def has_written_to(author: User, recipient: User) -> bool:
