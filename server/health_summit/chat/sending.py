@@ -7,10 +7,11 @@ from sqlalchemy import func, insert, select, update
 
 from health_summit.accounts.models import User
 from health_summit.chat.conversations import find_other_user, get_conversation
-from health_summit.chat.models import Conversation, ConversationType, Message
+from health_summit.chat.models import Conversation, ConversationType, Message, MessageStatus
 from health_summit.chat.permissions import require_direct_message_permission
 from health_summit.chat.publishing import emit_messages
 from health_summit.chat.read_marks import build_read_mark_upsert
+from health_summit.core.clock import get_now
 from health_summit.errors import ApiError, ConflictError
 from health_summit.extensions import db, limiter
 
@@ -76,6 +77,9 @@ def append_message(author: User, message_id: UUID, conversation_id: UUID, text: 
             conversation_id=conversation_id,
             author_id=author.id,
             text=text,
+            # SQLAlchemy applies no column defaults to an INSERT with these CTEs.
+            status=MessageStatus.VISIBLE,
+            created_at=get_now(),
             sequence=sequence,
             revision=select(counters.c.revision).scalar_subquery(),
         )
