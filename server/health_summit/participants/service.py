@@ -15,6 +15,8 @@ from health_summit.core.clock import get_now
 from health_summit.core.hashing import compute_keyed_hash
 from health_summit.errors import ConflictError
 from health_summit.extensions import db
+from health_summit.meetings.transitions import cancel_future_meetings
+from health_summit.passkeys.service import delete_user_passkeys
 from health_summit.realtime.emit import emit_after_commit, get_user_room
 from health_summit.workshops import seats, waitlist
 
@@ -65,6 +67,9 @@ def change_role(user: User, role: Role) -> None:
 
 def change_email(user: User, email: str) -> None:
     """Give `user` the address `email`, and revoke whatever the previous address obtained."""
+    if user.email:
+        # Otherwise the next import of the same list would register the person a second time.
+        db.session.merge(DeletedEmail(email_hash=compute_keyed_hash(user.email)))
     try:
         db.session.execute(update(User).where(User.id == user.id).values(email=email))
     except IntegrityError as error:
@@ -76,11 +81,13 @@ def change_email(user: User, email: str) -> None:
             fields={"email": ["Already registered."]},
         ) from None
     db.session.execute(delete(DeletedEmail).filter_by(email_hash=compute_keyed_hash(email)))
+    delete_user_passkeys(user)
     revoke_user_access(user)
 
 
 def suspend_participant(user: User) -> User:
     require_other_organizer(user)
+    cancel_future_meetings(user)
     user.suspended_at = user.suspended_at or get_now()
     revoke_user_access(user)
     invalidate_profile_lists(user)

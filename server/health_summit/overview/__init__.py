@@ -1,0 +1,1 @@
+"""The counts on the organizer's overview."""
