@@ -293,6 +293,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
     op.create_table(
+        "badge_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "ready", "failed", name="badgeexportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("badge_count", sa.Integer(), nullable=False),
+        sa.Column("unprintable_names", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_badge_exports_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_badge_exports")),
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -981,6 +999,7 @@ def downgrade() -> None:
     op.drop_table("contact_withdrawals")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_table("badge_exports")
     op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")
     op.drop_table("access_tokens")
     op.drop_index(op.f("ix_users_photo_id"), table_name="users")

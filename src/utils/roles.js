@@ -1,0 +1,1 @@
+export const ROLES = ['attendee', 'speaker', 'exhibitor', 'organizer'];

@@ -1,0 +1,68 @@
+import { createEventTime, formatDate, isOverlapping, MINUTE_MS } from './time';
+
+const DAY_MS = 24 * 60 * MINUTE_MS;
+// An earlier time of day means the night after the programme day.
+const DAY_ROLLOVER_TIME = '04:00';
+
+/** Returns the editor's values for `session`, or for a new session on `day` without it. */
+export function getSessionValues(event, session, day = 1) {
+  const { formatTime, getInstant } = createEventTime(event);
+  const start = session?.start ?? getInstant(day, event.opensAt);
+  return {
+    title: session?.title ?? '',
+    type: session?.type ?? 'talk',
+    capacity: String(session?.capacity ?? ''),
+    day: session?.day ?? day,
+    startTime: formatTime(start),
+    endTime: formatTime(session?.end ?? start + 30 * MINUTE_MS),
+    room: session?.room ?? '',
+    track: session?.track ?? '',
+    description: session?.description ?? '',
+    speakers: session?.speakers ?? [],
+  };
+}
+
+function getProgrammeInstant(event, day, localTime) {
+  const eventDate = day === 1 ? event.firstDay : event.secondDay;
+  const offsetMs = localTime < DAY_ROLLOVER_TIME ? DAY_MS : 0;
+  const date = formatDate(Date.parse(eventDate) + offsetMs, 'YYYY-MM-DD');
+  const { getInstant } = createEventTime({ ...event, firstDay: date });
+  return new Date(getInstant(1, localTime)).toISOString();
+}
+
+/** Converts the editor's `values` to the fields of the API. */
+export function buildSessionBody(event, values) {
+  const { day, startTime, endTime, speakers, capacity, ...fields } = values;
+  return {
+    ...fields,
+    start: getProgrammeInstant(event, day, startTime),
+    end: getProgrammeInstant(event, day, endTime),
+    capacity: values.type === 'workshop' ? Number(capacity) : null,
+    speakerIds: speakers.map(speaker => speaker.id),
+  };
+}
+
+const normalizeRoom = room => room.trim().toLowerCase();
+
+/**
+ * Returns `{other, speaker}` for each of `sessions` that needs one of `session`'s speakers at
+ * the same time, and `{other}` for each that needs its room. Breaks occupy no room.
+ */
+export function findSessionClashes(sessions, session) {
+  const room = session.type === 'break' ? '' : normalizeRoom(session.room);
+  return sessions
+    .filter(
+      other =>
+        other.id !== session.id &&
+        other.status !== 'cancelled' &&
+        isOverlapping(other, session),
+    )
+    .flatMap(other => [
+      ...(room && other.type !== 'break' && normalizeRoom(other.room) === room
+        ? [{ other }]
+        : []),
+      ...other.speakers
+        .filter(speaker => session.speakerIds.includes(speaker.id))
+        .map(speaker => ({ other, speaker })),
+    ]);
+}
