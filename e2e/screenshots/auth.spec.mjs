@@ -32,3 +32,22 @@ test('onboarding', async ({ openPhone }) => {
   await phone.pressButton('Read the code of conduct');
   await phone.captureScreen('auth-onboarding-conduct');
 });
+
+test('profile', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee, {
+    device: { deniedPermissions: ['photos'] },
+  });
+  await phone.openScreen('EditProfile');
+  await phone.captureScreen('auth-profile');
+
+  await phone.pressButton('Add a photo');
+  await phone.captureScreen('auth-profile-denied');
+});
+
+test('first start without a connection', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee, {
+    device: { isOnline: false },
+  });
+  await phone.getText(/as soon as you are connected/).waitFor();
+  await phone.captureScreen('auth-startup-offline');
+});

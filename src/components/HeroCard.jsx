@@ -19,7 +19,7 @@ export function HeroCard({ gap = 'sm', style, children }) {
         style,
       ]}
     >
-      <GradientFill />
+      <GradientFill colors={accent.heroGradient} />
       <View style={[styles.circle, styles.upperCircle]} />
       <View style={[styles.circle, styles.lowerCircle]} />
       {children}

@@ -50,3 +50,8 @@ export function leaveWaitlist(sessionId) {
     params: { session_id: sessionId },
   });
 }
+
+/** @returns {Promise<string>} the day plan in iCalendar format */
+export function fetchCalendar() {
+  return callApi('GET /me/calendar');
+}

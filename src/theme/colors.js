@@ -36,10 +36,12 @@ export const tones = {
   onAccent: { color: colors.onAccent, background: colors.onAccentFill },
 };
 
+/** `heroGradient` ends darker, so that white text keeps 4.5:1 over a hero card's circles. */
 export const accents = {
   participant: {
     color: '#006B2C',
     gradient: ['#006B2C', '#00873A'],
+    heroGradient: ['#006B2C', '#007A34'],
     tint: '#E6F6EC',
     tone: tones.green,
     shadow: '0 8px 18px rgba(0, 107, 44, 0.2)',
@@ -47,6 +49,7 @@ export const accents = {
   staff: {
     color: '#004AC6',
     gradient: ['#003A9B', '#0B6FDB'],
+    heroGradient: ['#003A9B', '#0965CC'],
     tint: '#EFF6FF',
     tone: tones.blue,
     shadow: '0 8px 18px rgba(0, 58, 155, 0.2)',

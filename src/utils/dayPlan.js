@@ -1,10 +1,17 @@
+import { i18n } from '../i18n';
 import { isOverlapping, toMilliseconds } from './time';
 
 /**
  * Returns one timeline, by start time, of `{id, kind, title, place, start, end,
- * isCancelled}`. `kind` is "speaking", "reserved", "starred" or "meeting".
+ * isCancelled}`. `kind` is "speaking", "reserved", "starred" or "meeting"; all but
+ * meetings also have their `session`.
  */
-export function buildDayPlan({ userId, sessions = [], schedule }) {
+export function buildDayPlan({
+  userId,
+  sessions = [],
+  schedule,
+  meetings = [],
+}) {
   function getSessionKind(session) {
     if (session.speakerIds.includes(userId)) {
       return 'speaking';
@@ -25,7 +32,20 @@ export function buildDayPlan({ userId, sessions = [], schedule }) {
     isCancelled: session.status === 'cancelled',
     session,
   }));
-  return sessionItems.sort(
+  const meetingItems = meetings
+    .filter(meeting => meeting.status === 'accepted')
+    .map(meeting => ({
+      id: meeting.id,
+      kind: 'meeting',
+      title: i18n.t('agenda.plan.meetingTitle', {
+        name: meeting.otherPerson.name,
+      }),
+      place: meeting.place,
+      start: meeting.start,
+      end: meeting.end,
+      isCancelled: false,
+    }));
+  return [...sessionItems, ...meetingItems].sort(
     (first, second) =>
       toMilliseconds(first.start) - toMilliseconds(second.start),
   );

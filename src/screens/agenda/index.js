@@ -1,1 +1,17 @@
-export const agendaArea = {};
+import { AgendaScreen } from './AgendaScreen';
+import { ScheduleSync } from './components/ScheduleSync';
+import { MyScheduleScreen } from './MyScheduleScreen';
+import { MyWorkshopsScreen } from './MyWorkshopsScreen';
+import { SessionDetailScreen } from './SessionDetailScreen';
+import { SpeakerProfileScreen } from './SpeakerProfileScreen';
+
+export const agendaArea = {
+  tab: { name: 'Agenda', icon: 'calendar', component: AgendaScreen },
+  screens: {
+    MySchedule: MyScheduleScreen,
+    MyWorkshops: MyWorkshopsScreen,
+    SessionDetail: SessionDetailScreen,
+    SpeakerProfile: SpeakerProfileScreen,
+  },
+  BackgroundSync: ScheduleSync,
+};

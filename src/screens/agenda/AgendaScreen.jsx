@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  DaySwitcher,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Screen,
+  SearchField,
+  TabHeader,
+} from '../../components';
+import { useDayPlan } from '../../hooks/useDayPlan';
+import { useEventTime } from '../../hooks/useEvent';
+import { useSessions } from '../../hooks/useProgramme';
+import { useRefreshSeats } from '../../hooks/useWorkshops';
+import { getNow } from '../../services/clock';
+import { filterSessions, getInitialDay, NO_FILTERS } from '../../utils/agenda';
+import { AgendaFilters } from './components/AgendaFilters';
+import { AgendaList } from './components/AgendaList';
+import { AgendaSkeleton } from './components/AgendaSkeleton';
+import { EmptySchedule } from './components/EmptySchedule';
+
+/** The selected day is the route's `day` parameter, so that other screens can set it. */
+export function AgendaScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const eventTime = useEventTime();
+  const sessionsQuery = useSessions();
+  const refreshSeats = useRefreshSeats();
+  const planIds = new Set(useDayPlan().map(item => item.id));
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const day = route.params?.day ?? getInitialDay(eventTime, getNow());
+  const isSearching = searchText.trim() !== '';
+
+  function toggleSearch() {
+    setIsSearchOpen(!isSearchOpen);
+    setSearchText('');
+  }
+
+  function clearFilters() {
+    setFilters(NO_FILTERS);
+    setSearchText('');
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('agenda.title')}>
+          <IconButton
+            isOutlined
+            icon={isSearchOpen ? 'close' : 'search-outline'}
+            label={t(isSearchOpen ? 'agenda.closeSearch' : 'agenda.openSearch')}
+            onPress={toggleSearch}
+          />
+        </TabHeader>
+      }
+      toolbar={
+        <>
+          {isSearchOpen ? (
+            <SearchField
+              autoFocus
+              placeholder={t('agenda.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          ) : (
+            <DaySwitcher
+              day={day}
+              onChange={nextDay => navigation.setParams({ day: nextDay })}
+            />
+          )}
+          <AgendaFilters
+            sessions={sessionsQuery.data ?? []}
+            filters={filters}
+            onChange={setFilters}
+          />
+        </>
+      }
+    >
+      <QueryView query={sessionsQuery} skeleton={<AgendaSkeleton />} isPadded>
+        {sessions => (
+          <AgendaList
+            // A new selection starts at its own current slot.
+            key={JSON.stringify([day, filters, isSearching])}
+            sessions={filterSessions(sessions, {
+              day,
+              filters,
+              searchText,
+              planIds,
+            })}
+            isSearching={isSearching}
+            onRefresh={() =>
+              Promise.all([sessionsQuery.refetch(), refreshSeats()])
+            }
+            ListEmptyComponent={
+              <EmptyAgenda
+                day={day}
+                isMineOnly={filters.isMineOnly}
+                isFiltered={Boolean(
+                  isSearching || filters.room || filters.track,
+                )}
+                onClear={clearFilters}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EmptyAgenda({ day, isMineOnly, isFiltered, onClear }) {
+  const { t } = useTranslation();
+  if (isFiltered) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('agenda.empty.filteredTitle')}
+        body={t('agenda.empty.filteredBody')}
+        action={{ label: t('agenda.empty.clearFilters'), onPress: onClear }}
+      />
+    );
+  }
+  if (isMineOnly) {
+    return <EmptySchedule day={day} onBrowse={onClear} />;
+  }
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title={t('agenda.empty.programmeTitle')}
+      body={t('agenda.empty.programmeBody')}
+    />
+  );
+}
