@@ -84,8 +84,12 @@ def format_row(row: RowResult) -> str:
 
 
 def format_note(note: Note) -> str:
-    subject = " ".join(filter(None, (note.field, note.value and quote_text(note.value))))
-    return f"({note.code.replace('_', ' ')}{subject and ': '}{subject})"
+    """Return, for example, `(invalid time: start "25:00")`."""
+    parts = [] if note.field in note.code else [note.field]
+    if note.value:
+        parts.append(quote_text(note.value))
+    label = note.code.replace("_", " ")
+    return f"({label}: {' '.join(parts)})" if parts else f"({label})"
 
 
 def quote_text(text: str) -> str:

@@ -11,6 +11,7 @@ from health_summit.imports.report import ImportRefusedError
 # Control characters other than whitespace, lone surrogates, zero-width spaces and direction marks.
 INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\ufeff\ud800-\udfff]")
 SPREADSHEET_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!"}
+EXPONENT_NOTATION = re.compile(r"\d(\.\d+)?E[+-]\d\d", re.IGNORECASE)
 WORD = re.compile(r"[^\W_]+")
 HONORIFICS = re.compile(r"^((dr|prof|med|mr|mrs|ms|mx) )+")
 
@@ -49,6 +50,12 @@ def normalize_words(text: str) -> str:
 def normalize_name(name: str) -> str:
     """Return the key under which two spellings of a person's `name` are equal."""
     return HONORIFICS.sub("", normalize_words(name)) or name
+
+
+def normalize_number(text: str) -> str:
+    """Rewrite full-width digits, and a spreadsheet's "4.5E+01", as plain digits."""
+    text = unicodedata.normalize("NFKC", text)
+    return f"{float(text):g}" if EXPONENT_NOTATION.fullmatch(text) else text
 
 
 def truncate_text(text: str, max_length: int) -> str:

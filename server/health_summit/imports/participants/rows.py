@@ -93,14 +93,18 @@ def read_participant(record: Record) -> ParticipantRow:
 
 def read_name(record: Record) -> str:
     name, first_name = record.get_text("name"), record.get_text("first_name")
-    if record.indexes["last_name"] is None and first_name not in name:
+    if record.indexes["last_name"] is None and not contains_words(name, first_name):
         # Beside "First name" alone, "Name" holds the family name.
         return f"{first_name} {name}".strip()
     last_name = record.get_text("last_name")
-    if record.indexes["first_name"] is None and last_name not in name:
+    if record.indexes["first_name"] is None and not contains_words(name, last_name):
         # Beside "Surname" alone, "Name" holds the given name.
         return f"{name} {last_name}".strip()
     return name or f"{first_name} {last_name}".strip()
+
+
+def contains_words(text: str, words: str) -> bool:
+    return set(words.split()) <= set(text.split())
 
 
 def require_attendance(record: Record) -> None:

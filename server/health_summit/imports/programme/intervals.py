@@ -17,6 +17,8 @@ from health_summit.imports.report import ImportRefusedError, NoteCode, RowError
 
 # "09:00-10:30", but not "2027-05-14" or an offset such as "09:00-05:00" after a date.
 TIME_RANGE = re.compile(r"(\d[\d:.hapm ]*?) ?(?:[-–—]|to) ?(\d[\d:.hapmur ]*)", re.IGNORECASE)
+# In "2:00-3:30 pm" the start is in the afternoon too; in "11:00-12:30 pm" it is not.
+AFTERNOON_START = re.compile(r"[1-6]([:.]\d\d)?")
 # An end before the start means "after midnight" only for a session of at most this length.
 MAX_OVERNIGHT_DURATION = timedelta(hours=8)
 MAX_DURATION = timedelta(days=2)
@@ -28,6 +30,8 @@ def read_interval(record: Record, event: Event) -> tuple[datetime, datetime]:
     start_text, end_text = record.get_text("start"), record.get_text("end")
     if match := TIME_RANGE.fullmatch(start_text):
         start_text, end_text = match.groups()
+        if AFTERNOON_START.fullmatch(start_text) and "p" in end_text.lower():
+            start_text += " pm"
     start = read_start(record, start_text, event)
 
     if end_text:

@@ -9,7 +9,7 @@ from health_summit.event.models import Event
 from health_summit.event.service import find_event_day
 from health_summit.imports.files.columns import ColumnSpec
 from health_summit.imports.files.record import Record
-from health_summit.imports.files.text import normalize_words
+from health_summit.imports.files.text import normalize_number, normalize_words
 from health_summit.imports.programme.intervals import read_interval
 from health_summit.imports.programme.speaker_cells import SpeakerReference, read_speakers
 from health_summit.imports.report import NoteCode, RowError, RowResult
@@ -82,7 +82,8 @@ def read_session(record: Record, event: Event) -> SessionRow:
     start, end = read_interval(record, event)
     room = record.get_bounded_text("room", MAX_LABEL_LENGTH)
     session_type = read_type(record)
-    has_seats = session_type in (SessionType.WORKSHOP, None)
+    # Beside any other type, a capacity is the room's.
+    has_seats = session_type is SessionType.WORKSHOP or not record.get_text("type")
     attributes = {
         "title": title,
         "start": start,
@@ -118,7 +119,7 @@ def read_capacity(record: Record) -> int | None:
     text = record.get_text("capacity")
     if normalize_words(text) in ("", "n a", "0"):
         return None
-    match = CAPACITY.fullmatch(text)
+    match = CAPACITY.fullmatch(normalize_number(text))
     capacity = int(re.sub(r"\D", "", match[1])) if match else 0
     if not 1 <= capacity <= MAX_CAPACITY:
         raise RowError(NoteCode.INVALID_CAPACITY, "capacity", text)

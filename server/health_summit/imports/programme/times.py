@@ -9,6 +9,7 @@ from datetime import date, datetime, time, timedelta, tzinfo
 from dateutil import parser as date_parser
 
 from health_summit.event.models import Event
+from health_summit.imports.files.text import normalize_number
 from health_summit.imports.report import NoteCode, RowError
 
 SPREADSHEET_EPOCH = datetime.fromisoformat("1899-12-30")
@@ -27,6 +28,9 @@ DATE_AND_TIME = re.compile(
     r"(?P<date>.+?),?(?: at)? (?P<time>\d{1,2}(?::\d\d.*| ?[ap]m))", re.IGNORECASE
 )
 DAY_NUMBER = re.compile(r"(?:day|tag)? ?(?P<day>[12])", re.IGNORECASE)
+DAY_OF_MONTH_OR_WEEK = re.compile(
+    r"(?<!\d)(\d\d?|\d{8})(?!\d)|mon|tue|wed|thu|fri|sat|sun", re.IGNORECASE
+)
 YEAR_FIRST = re.compile(r"\D*\d{4}")
 DURATION = re.compile(
     r"(?:(?P<hours>\d{1,2}(?:[.,]\d+)?) ?(?::|h|hrs?|hours?) ?)?"
@@ -88,9 +92,14 @@ def parse_date_and_time(text: str, event: Event) -> TimeCell:
 
 def parse_dates(text: str, event: Event) -> frozenset[date]:
     """Return the month-first and day-first readings. Missing parts come from the event's days."""
+    # Otherwise "May" or "10:00" would read as the first day.
+    if ":" in text or not DAY_OF_MONTH_OR_WEEK.search(text):
+        raise ValueError(f"text={text!r} names no day.")
     default = datetime.combine(event.first_day, time.min)
+    # dateutil would read "15.5." as one decimal number.
+    text = text.replace(".", "/").rstrip("/")
     return frozenset(
-        date_parser.parse(text.rstrip("."), default=default, dayfirst=is_day_first).date()
+        date_parser.parse(text, default=default, dayfirst=is_day_first, ignoretz=True).date()
         for is_day_first in ([False] if YEAR_FIRST.match(text) else [False, True])
     )
 
@@ -110,7 +119,7 @@ def parse_clock_time(text: str) -> TimeCell:
 
 def parse_duration(text: str) -> timedelta:
     """Read "45", "45 min", "0:45", "1h 30" or "1.5 h"."""
-    match = DURATION.fullmatch(unicodedata.normalize("NFKC", text))
+    match = DURATION.fullmatch(normalize_number(text))
     if match is None:
         raise RowError(NoteCode.INVALID_DURATION, "duration", text)
     hours = float((match["hours"] or "0").replace(",", "."))
