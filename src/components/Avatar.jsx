@@ -7,8 +7,8 @@ import { getInitials } from '../utils/text';
 import { AppText } from './AppText';
 
 /** `person`'s photo over their initials, which show while it loads and when there is none. */
-export function Avatar({ person, size = 50, style }) {
-  const { color, background } = getToneForName(person.name);
+export function Avatar({ person, size = 50, tone, style }) {
+  const { color, background } = tone ?? getToneForName(person.name);
   return (
     <View
       aria-hidden
