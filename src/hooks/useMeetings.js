@@ -51,15 +51,17 @@ function invalidateMeetingQueries(queryClient) {
   }
 }
 
-function useMeetingMutation(options) {
+function useMeetingMutation({ onSaved, ...options }) {
   const queryClient = useQueryClient();
   return useMutation({
     ...options,
-    onSuccess: meeting =>
+    onSuccess(meeting) {
       queryClient.setQueryData(meetingsQuery.queryKey, (meetings = []) => [
         ...meetings.filter(({ id }) => id !== meeting.id),
         meeting,
-      ]),
+      ]);
+      onSaved?.(meeting);
+    },
     // A refusal also means that the cached meetings or slots are out of date.
     onSettled: () => invalidateMeetingQueries(queryClient),
   });
@@ -72,8 +74,9 @@ export function useRequestMeeting() {
   });
 }
 
-export function useUpdateMeeting() {
-  return useMeetingMutation({ mutationFn: meetingsApi.updateMeeting });
+/** `onSaved(meeting)` runs even if the change has unmounted the caller. */
+export function useUpdateMeeting(onSaved) {
+  return useMeetingMutation({ mutationFn: meetingsApi.updateMeeting, onSaved });
 }
 
 /** Refetches meetings, free slots and matches whenever one of the user's meetings changes. */

@@ -8,12 +8,13 @@ from sqlalchemy import delete, func, select, update
 
 from health_summit.accounts.models import User
 from health_summit.core.shared_lists import SharedList, invalidate_list
-from health_summit.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from health_summit.errors import ConflictError, InvalidInputError, NotFoundError
 from health_summit.event.service import require_categories
 from health_summit.expo.models import Exhibitor
 from health_summit.expo.staff import assign_exhibitor, replace_staff
 from health_summit.extensions import db
 from health_summit.leads.models import Lead
+from health_summit.leads.permissions import require_exhibitor_id
 from health_summit.media.models import Media
 from health_summit.media.service import delete_media, get_uploaded_media_id
 
@@ -26,9 +27,7 @@ def create_exhibitor(editor: User, attributes: Mapping[str, Any]) -> Exhibitor:
 
 
 def update_own_stand(editor: User, changes: Mapping[str, Any]) -> Exhibitor:
-    if editor.exhibitor_id is None:
-        raise ForbiddenError("stand_staff_only", "The user is not staff of an exhibitor.")
-    return update_exhibitor(editor, editor.exhibitor_id, changes)
+    return update_exhibitor(editor, require_exhibitor_id(editor), changes)
 
 
 def update_exhibitor(editor: User, exhibitor_id: UUID, changes: Mapping[str, Any]) -> Exhibitor:

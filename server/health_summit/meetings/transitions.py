@@ -30,11 +30,15 @@ def accept_meeting(user: User, meeting_id: UUID) -> Meeting:
     require_free_interval(meeting.user_ids, meeting.start, meeting.end)
 
     change_status(meeting, MeetingStatus.ACCEPTED, MeetingNotice.ACCEPTED, user)
+    book_interval(meeting)
+    decline_overlapping_requests(meeting)
+    return meeting
+
+
+def book_interval(meeting: Meeting) -> None:
     during = Range(meeting.start, meeting.end)
     for user_id in meeting.user_ids:
         db.session.add(MeetingBooking(meeting_id=meeting.id, user_id=user_id, during=during))
-    decline_overlapping_requests(meeting)
-    return meeting
 
 
 def decline_overlapping_requests(meeting: Meeting) -> None:

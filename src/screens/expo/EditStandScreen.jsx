@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '../../hooks/useAccount';
+import { useUpdateOwnStand } from '../../hooks/useExpo';
+import { ExhibitorForm } from './components/ExhibitorForm';
+import { ExhibitorQueryView } from './components/ExhibitorQueryView';
+
+export function EditStandScreen() {
+  const { t } = useTranslation();
+  const { exhibitorId } = useCurrentUser();
+  const update = useUpdateOwnStand();
+  const title = t('expo.form.editStand');
+  return (
+    <ExhibitorQueryView exhibitorId={exhibitorId} title={title}>
+      {exhibitor => (
+        <ExhibitorForm title={title} exhibitor={exhibitor} mutation={update} />
+      )}
+    </ExhibitorQueryView>
+  );
+}

@@ -1,0 +1,156 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  FormCategoryField,
+  FormPhotoField,
+  FormTextField,
+  Header,
+  ScrollScreen,
+} from '../../../components';
+import { useFeedback } from '../../../contexts/FeedbackContext';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { getRequestLimit } from '../../../services/apiLimits';
+import { spacing } from '../../../theme';
+import {
+  getExhibitorChanges,
+  getExhibitorFormValues,
+  splitProducts,
+} from '../../../utils/exhibitorForm';
+import { showFieldErrors } from '../../../utils/forms';
+import { DeleteExhibitorButton } from './DeleteExhibitorButton';
+import { ExhibitorLogo } from './ExhibitorLogo';
+import { StaffField } from './StaffField';
+
+const getLimit = fieldName => getRequestLimit('ExhibitorUpdate', fieldName);
+
+/**
+ * The screen that edits `exhibitor`, or a new one, and sends the changed fields to `mutation`.
+ * `isOrganizer` adds the name, the stand number, the team and deletion.
+ */
+export function ExhibitorForm({ title, exhibitor, mutation, isOrganizer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const form = useForm({ defaultValues: getExhibitorFormValues(exhibitor) });
+  const { control } = form;
+  const { isDirty, defaultValues } = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+  const name = useWatch({ control, name: 'name' });
+  const maxProductCount = getLimit('products');
+
+  function closeForm(message) {
+    showToast(message);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function showErrors(error) {
+    const productPath = Object.keys(error.fields ?? {}).find(path =>
+      path.startsWith('products.'),
+    );
+    if (productPath) {
+      const number = Number(productPath.split('.')[1]) + 1;
+      const message = t('expo.form.productTooLong', { number });
+      form.setError('products', { message });
+    } else {
+      showFieldErrors(form, error);
+    }
+  }
+
+  const saveExhibitor = form.handleSubmit(values =>
+    mutation.mutate(getExhibitorChanges(values, defaultValues), {
+      onSuccess: saved => closeForm(t('expo.form.saved', { name: saved.name })),
+      onError: showErrors,
+    }),
+  );
+
+  return (
+    <ScrollScreen
+      header={<Header title={title} />}
+      contentStyle={styles.content}
+      offlineMessage={t('common.offline')}
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={mutation.isPending}
+          onPress={saveExhibitor}
+        />
+      }
+    >
+      <FormPhotoField
+        control={control}
+        name="logoUrl"
+        label={t('expo.form.logo')}
+        renderPreview={logoUrl => (
+          <ExhibitorLogo exhibitor={{ name, logoUrl }} size={72} />
+        )}
+      />
+      {isOrganizer && <IdentityFields control={control} />}
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('expo.form.description')}
+        hint={t('expo.form.descriptionHint')}
+        maxLength={getLimit('description')}
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="products"
+        label={t('expo.detail.products')}
+        hint={t('expo.form.productsHint', { count: maxProductCount })}
+        rules={{
+          validate: text =>
+            splitProducts(text).length <= maxProductCount ||
+            t('expo.form.tooManyProducts', { count: maxProductCount }),
+        }}
+        multiline
+      />
+      <FormCategoryField
+        control={control}
+        name="categoryIds"
+        label={t('expo.form.categories')}
+        maxCount={getLimit('categoryIds')}
+      />
+      {isOrganizer && (
+        <StaffField control={control} exhibitorId={exhibitor?.id} />
+      )}
+      {isOrganizer && exhibitor && (
+        <DeleteExhibitorButton exhibitor={exhibitor} onDeleted={closeForm} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function IdentityFields({ control }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('expo.form.name')}
+        isRequired
+        maxLength={getLimit('name')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="stand"
+        label={t('expo.form.stand')}
+        hint={t('expo.form.standHint')}
+        maxLength={getLimit('stand')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gutter },
+});

@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppText,
+  Button,
+  Card,
+  Header,
+  Notice,
+  ScrollScreen,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components';
+import { useCurrentUser } from '../../hooks/useAccount';
+import { useProfile } from '../../hooks/useNetworking';
+import { radii } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { BlockButton } from '../chat/components/BlockButton';
+import { BusinessCard } from './components/BusinessCard';
+import { ContactButtons } from './components/ContactButtons';
+import { ProfileInterests } from './components/ProfileInterests';
+import { ProfileLinks } from './components/ProfileLinks';
+import { isRefused, RefusableQueryView } from './components/RefusableQueryView';
+
+export function ProfileScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { userId } = route.params;
+  const isOwn = useCurrentUser().id === userId;
+  const query = useProfile(userId);
+
+  function renderFooter(profile) {
+    return isOwn ? (
+      <Button
+        variant="secondary"
+        label={t('networking.profile.edit')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    ) : (
+      <ContactButtons person={profile} />
+    );
+  }
+
+  return (
+    <ScrollScreen
+      header={<Header title={t('networking.profile.title')} />}
+      footer={query.data && !isRefused(query) && renderFooter(query.data)}
+      onRefresh={query.refetch}
+    >
+      <RefusableQueryView
+        query={query}
+        skeleton={<ProfileSkeleton />}
+        refusalTitle={t('networking.profile.unavailable')}
+      >
+        {profile => (
+          <>
+            <BusinessCard person={profile} />
+            {!isOwn && <Refusals profile={profile} />}
+            {Boolean(profile.bio) && (
+              <Card gap="xs">
+                <AppText role="heading" variant="section">
+                  {t('networking.profile.about')}
+                </AppText>
+                <AppText>{profile.bio}</AppText>
+              </Card>
+            )}
+            <ProfileInterests profile={profile} isOwn={isOwn} />
+            <ProfileLinks profile={profile} />
+            {!isOwn && <BlockButton person={profile} onSaved={query.refetch} />}
+          </>
+        )}
+      </RefusableQueryView>
+    </ScrollScreen>
+  );
+}
+
+/** Says why Message or Request meeting is disabled. */
+function Refusals({ profile }) {
+  const { t } = useTranslation();
+  const { messageRefusal, meetingRefusal } = profile;
+  const isOutsideNetworking =
+    messageRefusal === 'recipient_not_networking' &&
+    meetingRefusal === 'invitee_not_networking';
+  const message = isOutsideNetworking
+    ? t('networking.profile.notNetworking')
+    : [messageRefusal, meetingRefusal]
+        .filter(Boolean)
+        .map(code => getErrorMessage({ code }))
+        .join(' ');
+  return message ? <Notice message={message} /> : null;
+}
+
+function ProfileSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="100%" height={220} radius={radii.hero} />
+      <Card gap="md">
+        <SkeletonBlock width="25%" height={14} />
+        <SkeletonBlock width="100%" />
+        <SkeletonBlock width="70%" />
+      </Card>
+    </Skeleton>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryView } from '../../../components';
+import { isRejection } from '../../../services/apiError';
+import { tones } from '../../../theme';
+import { getErrorMessage } from '../../../utils/errorMessages';
+
+export function isRefused(query) {
+  return Boolean(query.error) && isRejection(query.error);
+}
+
+/** A `QueryView` that explains a refusal, which no retry can change, under `refusalTitle`. */
+export function RefusableQueryView({ refusalTitle, ...viewProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!isRefused(viewProps.query)) {
+    return <QueryView {...viewProps} />;
+  }
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      tone={tones.neutral}
+      title={refusalTitle}
+      body={getErrorMessage(viewProps.query.error)}
+      action={{
+        label: t('networking.goBack'),
+        onPress: () => navigation.goBack(),
+      }}
+    />
+  );
+}
