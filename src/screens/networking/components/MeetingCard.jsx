@@ -6,13 +6,12 @@ import {
   AppText,
   Card,
   Column,
-  Icon,
+  IconLabel,
   PersonRow,
   Row,
   Tag,
   Touchable,
 } from '../../../components';
-import { useAccent } from '../../../contexts/AccentContext';
 import { useEventTime } from '../../../hooks/useEvent';
 import { colors, radii, spacing, tones } from '../../../theme';
 import { findClashes } from '../../../utils/dayPlan';
@@ -60,8 +59,16 @@ export function MeetingCard({ meeting, group, plan }) {
       </Touchable>
       <Column gap="sm" style={styles.details}>
         <Row wraps style={styles.facts}>
-          <Fact icon="time-outline" text={formatInterval(meeting)} />
-          <Fact icon="location-outline" text={meeting.place} />
+          <IconLabel
+            variant="secondaryStrong"
+            icon="time-outline"
+            label={formatInterval(meeting)}
+          />
+          <IconLabel
+            variant="secondaryStrong"
+            icon="location-outline"
+            label={meeting.place}
+          />
         </Row>
         {Boolean(meeting.note) && (
           <AppText variant="bodySmall">{meeting.note}</AppText>
@@ -77,16 +84,6 @@ export function MeetingCard({ meeting, group, plan }) {
   );
 }
 
-function Fact({ icon, text }) {
-  const accent = useAccent();
-  return (
-    <Row gap="xs" style={styles.fact}>
-      <Icon name={icon} size={16} color={accent.color} />
-      <AppText variant="secondaryStrong">{text}</AppText>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   details: {
     padding: spacing.md,
@@ -94,5 +91,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   facts: { columnGap: spacing.gutter },
-  fact: { maxWidth: '100%' },
 });
