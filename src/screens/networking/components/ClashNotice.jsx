@@ -1,10 +1,10 @@
 import { Notice } from '../../../components';
 import { i18n } from '../../../i18n';
+import { formatTitles } from '../../../utils/dayPlan';
 
 /** Names the day plan items in `clashes`, as returned by `findClashes`. */
 export function describeClashes(clashes) {
-  const titles = clashes.map(item => `“${item.title}”`).join(', ');
-  return i18n.t('networking.clash', { titles });
+  return i18n.t('networking.clash', { titles: formatTitles(clashes) });
 }
 
 export function ClashNotice({ clashes }) {
