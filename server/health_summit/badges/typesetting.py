@@ -1,7 +1,8 @@
 """Fits text into a given width with the bundled fonts."""
 
 import unicodedata
-from itertools import groupby
+from bisect import bisect
+from itertools import accumulate, groupby
 from pathlib import Path
 from typing import cast
 
@@ -50,9 +51,13 @@ class Typesetter:
         return width / self.measure_width(text, family, 1)
 
     def truncate_text(self, text: str, family: str, size: float, width: float) -> str:
-        while self.measure_width(text, family, size) > width:
-            text = text[:-2] + ELLIPSIS
-        return text
+        if self.measure_width(text, family, size) <= width:
+            return text
+        free_width = width - self.measure_width(ELLIPSIS, family, size)
+        prefix_widths = accumulate(
+            self.measure_width(character, family, size) for character in text
+        )
+        return text[: bisect(list(prefix_widths), free_width)] + ELLIPSIS
 
     def draw_text(self, x: float, baseline: float, text: str, family: str, size: float) -> None:
         runs = groupby(text, lambda character: self.select_family(character, family))

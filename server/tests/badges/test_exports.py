@@ -17,9 +17,8 @@ pytestmark = pytest.mark.usefixtures("event")
 
 def request_export(client, **body):
     """Return the path of a new export."""
-    return (
-        f"/organizer/badge-exports/{client.post('/organizer/badge-exports', json=body).json['id']}"
-    )
+    export = client.post("/organizer/badge-exports", json=body).json
+    return f"/organizer/badge-exports/{export['id']}"
 
 
 def read_text(client, export_path):

@@ -3,6 +3,7 @@ from functools import partial
 from health_summit.accounts.models import DeletedEmail, RetiredBadgeCode, User
 from health_summit.core.hashing import compute_keyed_hash
 from health_summit.extensions import db
+from health_summit.passkeys.models import Passkey
 from tests.support.clients import ApiClient, get_error
 from tests.support.database import count_rows, reload_row, run_concurrently
 from tests.support.factories import ExhibitorFactory, UserFactory
@@ -59,6 +60,23 @@ def test_email_correction_revokes_access(organizer_client, client, user):
     assert response.json["email"] == "new@example.org"
     assert get_error(client.get("/me")) == (401, "invalid_token")
     assert not socket.is_connected()
+
+
+def test_email_correction_deletes_passkeys(organizer_client, user):
+    db.session.add(
+        Passkey(user_id=user.id, credential_id=b"1", public_key=b"1", sign_count=0, aaguid="")
+    )
+    db.session.commit()
+
+    organizer_client.patch(f"{PATH}/{user.id}", json={"email": "new@example.org"})
+
+    assert count_rows(Passkey) == 0
+
+
+def test_email_correction_excludes_the_previous_address_from_imports(organizer_client, user):
+    organizer_client.patch(f"{PATH}/{user.id}", json={"email": "new@example.org"})
+
+    assert count_rows(DeletedEmail, email_hash=compute_keyed_hash(user.email)) == 1
 
 
 def test_unchanged_email_keeps_access(organizer_client, client, user):

@@ -2,9 +2,10 @@ from functools import partial
 
 from health_summit.accounts.models import Role, User
 from health_summit.extensions import db
+from health_summit.meetings.models import Meeting, MeetingStatus
 from health_summit.workshops.models import WaitlistEntry
 from tests.support.clients import ApiClient, get_error
-from tests.support.clock import DEFAULT_TIME
+from tests.support.clock import DEFAULT_TIME, get_event_time
 from tests.support.database import count_rows, reload_row, run_concurrently
 from tests.support.factories import UserFactory, WorkshopFactory
 
@@ -20,6 +21,20 @@ def test_suspension_revokes_access(organizer_client, client, user):
 
     assert get_error(client.get("/me")) == (401, "invalid_token")
     assert not socket.is_connected()
+
+
+def test_suspension_cancels_future_meetings(organizer_client, event):
+    requester, invitee = UserFactory.create_batch(2, networking_opt_in=True)
+    body = {
+        "inviteeId": invitee.id,
+        "start": get_event_time("11:00").isoformat(),
+        "place": "Lounge",
+    }
+    ApiClient(requester).post("/meetings", json=body)
+
+    organizer_client.post(f"{get_path(requester)}/suspension")
+
+    assert count_rows(Meeting, status=MeetingStatus.CANCELLED) == 1
 
 
 def test_lifted_suspension_allows_sign_in(organizer_client, anonymous_client):

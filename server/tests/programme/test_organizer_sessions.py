@@ -66,10 +66,8 @@ def test_speakers_can_be_added_and_reordered(organizer_client):
 
     organizer_client.patch(f"{PATH}/{session.id}", json={"speakerIds": [second.id, first.id]})
 
-    assert organizer_client.get("/sessions").json[0]["speakerIds"] == [
-        str(second.id),
-        str(first.id),
-    ]
+    (listed_session,) = organizer_client.get("/sessions").json
+    assert listed_session["speakerIds"] == [str(second.id), str(first.id)]
 
 
 def test_overlapping_move_needs_confirmation(organizer_client, client, user):

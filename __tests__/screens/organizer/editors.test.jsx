@@ -1,0 +1,140 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createErrorResponse } from '../../support/fakeApi';
+import { advanceTime, openScreen, renderApp } from '../../support/renderApp';
+import { createSample, SAMPLE_ID } from '../../support/samples';
+
+async function openAsOrganizer(routeName, params, responses) {
+  const app = await renderApp({ user: { role: 'organizer' }, responses });
+  await openScreen(routeName, params);
+  const listBodies = operation =>
+    app.requests
+      .filter(request => request.operation === operation)
+      .map(request => request.body);
+  return { ...app, listBodies };
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+test('an attendee waits while no event exists', async () => {
+  await renderApp({
+    responses: {
+      'GET /event': createErrorResponse(404, 'event_not_configured'),
+    },
+  });
+
+  expect(screen.getByText('The event is being prepared')).toBeOnTheScreen();
+});
+
+test('the session editor sends only what changed', async () => {
+  const session = createSample('Session', { end: '2027-05-14T10:00:00Z' });
+  const { listBodies } = await openAsOrganizer(
+    'OrganizerSessionEditor',
+    { sessionId: session.id },
+    { 'GET /sessions': [session] },
+  );
+
+  fireEvent.changeText(screen.getByLabelText('Room'), 'Lab 2');
+  await pressButton('Save');
+
+  expect(listBodies('PATCH /organizer/sessions/{session_id}')).toEqual([
+    { room: 'Lab 2' },
+  ]);
+});
+
+test.each([
+  ['Move everything', [undefined, true]],
+  ['Keep editing', [undefined]],
+])(
+  '"%s" decides whether sessions follow new dates',
+  async (answer, expectedFlags) => {
+    const details = { sessionCount: 2, meetingCount: 1 };
+    const { listBodies } = await openAsOrganizer('OrganizerEvent', undefined, {
+      'PUT /organizer/event': createErrorResponse(409, 'plans_would_move', {
+        details,
+      }),
+    });
+    fireEvent.changeText(
+      screen.getByLabelText('Support e-mail'),
+      'help@example.org',
+    );
+
+    await pressButton('Save');
+    expect(screen.getByText(/^2 sessions and 1 meeting/)).toBeOnTheScreen();
+    await pressButton(answer);
+
+    expect(
+      listBodies('PUT /organizer/event').map(body => body.movePlans),
+    ).toEqual(expectedFlags);
+  },
+);
+
+test('a refused walk-in keeps what was typed', async () => {
+  await openAsOrganizer('OrganizerParticipantEditor', undefined, {
+    'POST /organizer/participants': createErrorResponse(409, 'email_taken', {
+      fields: { email: ['Already registered.'] },
+    }),
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ada');
+  await pressButton('Save');
+
+  expect(screen.getByText('Already registered.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada');
+});
+
+test('moving a category saves the whole order', async () => {
+  const categories = ['Sleep', 'Fitness'].map(name => ({ id: name, name }));
+  const { listBodies } = await openAsOrganizer(
+    'OrganizerCategories',
+    undefined,
+    { 'GET /categories': categories },
+  );
+
+  await pressButton('Move Fitness up');
+
+  expect(listBodies('PUT /organizer/category-order')).toEqual([
+    { categoryIds: ['Fitness', 'Sleep'] },
+  ]);
+});
+
+test('a failed badge export can be retried', async () => {
+  const { listBodies } = await openAsOrganizer(
+    'OrganizerParticipant',
+    { userId: SAMPLE_ID },
+    {
+      'GET /organizer/badge-exports/{export_id}': createSample('BadgeExport', {
+        status: 'failed',
+      }),
+    },
+  );
+
+  await pressButton('Print badge');
+  await pressButton('Retry');
+
+  expect(listBodies('POST /organizer/badge-exports')).toEqual([
+    { userId: SAMPLE_ID },
+    { userId: SAMPLE_ID },
+  ]);
+});
+
+test('the participant list requests the page after the cursor', async () => {
+  const createPage = (name, nextCursor) => ({
+    items: [createSample('Participant', { id: name, name })],
+    nextCursor,
+  });
+
+  await openAsOrganizer('OrganizerParticipants', undefined, {
+    'GET /organizer/participants': ({ query }) =>
+      query.cursor === 'Ada'
+        ? createPage('Zoe', null)
+        : createPage('Ada', 'Ada'),
+  });
+  await advanceTime();
+
+  expect(screen.getByText('Ada')).toBeOnTheScreen();
+  expect(screen.getByText('Zoe')).toBeOnTheScreen();
+});
