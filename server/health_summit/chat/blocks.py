@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import bindparam, delete, select, union
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
@@ -13,26 +13,25 @@ from health_summit.errors import ConflictError
 from health_summit.extensions import db
 from health_summit.realtime.emit import emit_after_commit, get_user_room
 
+EITHER_DIRECTION_QUERY = union(
+    select(Block.blocked_id).where(Block.blocker_id == bindparam("user_id")),
+    select(Block.blocker_id).where(Block.blocked_id == bindparam("user_id")),
+)
+BLOCKED_USERS_QUERY = (
+    select(User)
+    .join(Block, Block.blocked_id == User.id)
+    .where(Block.blocker_id == bindparam("user_id"))
+    .order_by(User.name, User.id)
+)
+
 
 def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
     """Return the users whom `user_id` has blocked, and those who have blocked `user_id`."""
-    return set(
-        db.session.scalars(
-            union(
-                select(Block.blocked_id).where(Block.blocker_id == user_id),
-                select(Block.blocker_id).where(Block.blocked_id == user_id),
-            )
-        )
-    )
+    return set(db.session.scalars(EITHER_DIRECTION_QUERY, {"user_id": user_id}))
 
 
 def list_blocked_users(blocker: User) -> Sequence[User]:
-    return db.session.scalars(
-        select(User)
-        .join(Block, Block.blocked_id == User.id)
-        .where(Block.blocker_id == blocker.id)
-        .order_by(User.name, User.id)
-    ).all()
+    return db.session.scalars(BLOCKED_USERS_QUERY, {"user_id": blocker.id}).all()
 
 
 def block_user(blocker: User, blocked_id: UUID) -> None:

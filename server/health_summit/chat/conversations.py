@@ -1,14 +1,13 @@
-"""Finds, opens and lists conversations."""
+"""Finds and opens conversations."""
 
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, func, or_, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
-from health_summit.chat.history import WITH_AUTHOR
-from health_summit.chat.models import GENERAL_CONVERSATION_ID, Conversation, Message, ReadMark
+from health_summit.chat.models import GENERAL_CONVERSATION_ID, Conversation
 from health_summit.chat.permissions import (
     find_direct_message_refusal,
     require_direct_message_permission,
@@ -16,29 +15,6 @@ from health_summit.chat.permissions import (
 from health_summit.core.queries import get_or_raise
 from health_summit.errors import NotFoundError
 from health_summit.extensions import db
-
-MAX_LISTED_CONVERSATIONS = 500
-
-VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
-IS_GENERAL = Conversation.id == GENERAL_CONVERSATION_ID
-IS_FIRST_USER = Conversation.first_user_id == VIEWER_ID
-IS_SECOND_USER = Conversation.second_user_id == VIEWER_ID
-OTHER_USER_ID = case((IS_FIRST_USER, Conversation.second_user_id), else_=Conversation.first_user_id)
-IS_LAST_MESSAGE = and_(
-    Message.conversation_id == Conversation.id, Message.sequence == Conversation.last_sequence
-)
-IS_VIEWER_MARK = and_(ReadMark.conversation_id == Conversation.id, ReadMark.user_id == VIEWER_ID)
-SUMMARIES_QUERY = (
-    select(Conversation, User, Message, func.coalesce(ReadMark.sequence, 0))
-    .select_from(Conversation)
-    .outerjoin(User, User.id == OTHER_USER_ID)
-    .outerjoin(Message, IS_LAST_MESSAGE)
-    .outerjoin(ReadMark, IS_VIEWER_MARK)
-    .where(or_(IS_GENERAL, and_(IS_FIRST_USER | IS_SECOND_USER, Conversation.last_sequence > 0)))
-    .order_by(IS_GENERAL.desc(), Message.created_at.desc(), Conversation.id)
-    .limit(MAX_LISTED_CONVERSATIONS)
-    .options(WITH_AUTHOR)
-)
 
 
 def create_general_conversation() -> None:
@@ -91,21 +67,3 @@ def describe_conversation(viewer: User, conversation: Conversation) -> dict[str,
         "other_person": other_user,
         "closed_reason": other_user and find_direct_message_refusal(viewer, other_user),
     }
-
-
-def list_conversation_summaries(viewer: User) -> list[dict[str, Any]]:
-    """Return General, and then the non-empty direct conversations of `viewer`, newest first."""
-    rows = db.session.execute(SUMMARIES_QUERY, {"viewer_id": viewer.id}).all()
-    if not rows or rows[0].Conversation.id != GENERAL_CONVERSATION_ID:
-        create_general_conversation()
-        return list_conversation_summaries(viewer)
-    return [
-        {
-            "id": conversation.id,
-            "type": conversation.type,
-            "other_person": other_user,
-            "last_message": last_message,
-            "last_read_sequence": last_read_sequence,
-        }
-        for conversation, other_user, last_message, last_read_sequence in rows
-    ]

@@ -1,4 +1,4 @@
-"""Pages of messages, and the catch-up after a reconnect.
+"""Pages of messages, and the catch-up after a reconnect, as JSON.
 
 `conversation` is loaded before its messages, so a result contains every change up to the
 revision that it reports.
@@ -7,21 +7,20 @@ revision that it reports.
 from typing import Any
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload
 
 from health_summit.accounts.models import User
 from health_summit.chat.models import Conversation, Message
+from health_summit.chat.serialization import AUTHOR_COLUMNS, MESSAGE_COLUMNS, serialize_message
 from health_summit.extensions import db
 
 PAGE_SIZE = 30
 MAX_CHANGE_COUNT = 100
 
-WITH_AUTHOR = joinedload(Message.author).load_only(User.name, User.photo_id, User.role)
 MESSAGES_QUERY = (
-    select(Message)
+    select(MESSAGE_COLUMNS, AUTHOR_COLUMNS)
+    .outerjoin_from(Message, User)
     .where(Message.conversation_id == bindparam("conversation_id"))
     .order_by(Message.sequence)
-    .options(WITH_AUTHOR)
 )
 PAGE_QUERY = MESSAGES_QUERY.where(Message.sequence.between(bindparam("first"), bindparam("last")))
 CHANGES_QUERY = MESSAGES_QUERY.where(Message.revision > bindparam("after_revision"))
@@ -33,7 +32,7 @@ def get_message_page(conversation: Conversation, before_sequence: int | None) ->
     if before_sequence is not None:
         last = min(last, before_sequence - 1)
     bounds = {"conversation_id": conversation.id, "first": last - PAGE_SIZE + 1, "last": last}
-    messages = db.session.scalars(PAGE_QUERY, bounds).all()
+    messages = [serialize_message(*row) for row in db.session.execute(PAGE_QUERY, bounds).all()]
     return {"messages": messages, "revision": conversation.revision}
 
 
@@ -44,7 +43,8 @@ def get_message_changes(conversation: Conversation, after_revision: int) -> dict
     """
     change_count = conversation.revision - after_revision
     if not 0 <= change_count <= MAX_CHANGE_COUNT:
-        return get_message_page(conversation, None) | {"replaces_history": True}
+        return get_message_page(conversation, None) | {"replacesHistory": True}
     bounds = {"conversation_id": conversation.id, "after_revision": after_revision}
-    messages = db.session.scalars(CHANGES_QUERY, bounds).all() if change_count else []
-    return {"messages": messages, "revision": conversation.revision, "replaces_history": False}
+    rows = db.session.execute(CHANGES_QUERY, bounds).all() if change_count else []
+    messages = [serialize_message(*row) for row in rows]
+    return {"messages": messages, "revision": conversation.revision, "replacesHistory": False}

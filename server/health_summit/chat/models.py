@@ -83,10 +83,6 @@ class Message(Base):
 
     author: Mapped[User | None] = relationship()
 
-    @property
-    def visible_text(self) -> str:
-        return self.text if self.status is MessageStatus.VISIBLE else ""
-
 
 class ReadMark(Base):
     """The sequence up to which a user has read a conversation."""

@@ -4,16 +4,15 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from health_summit.chat.models import Conversation, Message
-from health_summit.chat.schemas import MessageSchema
+from health_summit.chat.serialization import serialize_message
 from health_summit.extensions import db
 from health_summit.realtime.emit import GENERAL_ROOM, emit_after_commit, get_user_room
-
-message_schema = MessageSchema()
 
 
 def emit_messages(event_name: str, conversation: Conversation, messages: Sequence[Message]) -> None:
     rooms = [get_user_room(user_id) for user_id in conversation.participant_ids] or [GENERAL_ROOM]
-    emit_after_commit(event_name, message_schema.dump(messages, many=True), *rooms)
+    payload = [serialize_message(message, message.author) for message in messages]
+    emit_after_commit(event_name, payload, *rooms)
 
 
 def lock_conversation(conversation_id: UUID) -> Conversation:

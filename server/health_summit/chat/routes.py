@@ -2,13 +2,22 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
+from flask import Response, jsonify
 from flask.sansio.blueprints import BlueprintSetupState
 from flask_smorest import Blueprint
 
 from health_summit.accounts.access import get_current_user
 from health_summit.accounts.models import User
 from health_summit.accounts.schemas import PersonSchema
-from health_summit.chat import blocks, conversations, history, moderation, read_marks, schemas
+from health_summit.chat import (
+    blocks,
+    conversations,
+    history,
+    moderation,
+    read_marks,
+    schemas,
+    summaries,
+)
 from health_summit.extensions import limiter
 
 blueprint = Blueprint("chat", __name__)
@@ -23,9 +32,9 @@ def document_socket_payloads(state: BlueprintSetupState) -> None:
 
 @blueprint.get("/conversations")
 @blueprint.response(200, schemas.ConversationSummarySchema(many=True))
-def list_conversations() -> list[dict[str, Any]]:
+def list_conversations() -> Response:
     """List General and the user's direct conversations that have a message."""
-    return conversations.list_conversation_summaries(get_current_user())
+    return jsonify(summaries.list_conversation_summaries(get_current_user()))
 
 
 @blueprint.post("/conversations")
@@ -48,19 +57,19 @@ def get_conversation(conversation_id: UUID) -> dict[str, Any]:
 @blueprint.get("/conversations/<uuid:conversation_id>/messages")
 @blueprint.arguments(schemas.MessagePageQuerySchema, location="query")
 @blueprint.response(200, schemas.MessagePageSchema)
-def get_message_page(query: dict[str, int | None], conversation_id: UUID) -> dict[str, Any]:
+def get_message_page(query: dict[str, int | None], conversation_id: UUID) -> Response:
     """Return the latest page of messages, or the page before `beforeSequence`."""
     conversation = conversations.get_conversation(get_current_user(), conversation_id)
-    return history.get_message_page(conversation, query["before_sequence"])
+    return jsonify(history.get_message_page(conversation, query["before_sequence"]))
 
 
 @blueprint.get("/conversations/<uuid:conversation_id>/changes")
 @blueprint.arguments(schemas.MessageChangesQuerySchema, location="query")
 @blueprint.response(200, schemas.MessageChangesSchema)
-def get_message_changes(query: dict[str, int], conversation_id: UUID) -> dict[str, Any]:
+def get_message_changes(query: dict[str, int], conversation_id: UUID) -> Response:
     """Return the messages sent, hidden, restored or deleted since `afterRevision`."""
     conversation = conversations.get_conversation(get_current_user(), conversation_id)
-    return history.get_message_changes(conversation, query["after_revision"])
+    return jsonify(history.get_message_changes(conversation, query["after_revision"]))
 
 
 @blueprint.put("/conversations/<uuid:conversation_id>/read-mark")

@@ -24,7 +24,7 @@ class MessageSchema(ResponseSchema):
     sequence = fields.Integer()
     revision = fields.Integer()
     author = fields.Nested(MessageAuthorSchema, allow_none=True)
-    text = fields.String(attribute="visible_text")
+    text = fields.String(metadata={"description": "Empty unless `status` is visible."})
     status = fields.Enum(MessageStatus, by_value=True)
     created_at = fields.DateTime()
 

@@ -3,14 +3,15 @@
 from uuid import UUID
 
 from limits import parse
-from sqlalchemy import func, insert, select, update
+from sqlalchemy import select
+from sqlalchemy import text as parse_sql
+from sqlalchemy.exc import IntegrityError
 
 from health_summit.accounts.models import User
 from health_summit.chat.conversations import find_other_user, get_conversation
-from health_summit.chat.models import Conversation, ConversationType, Message, MessageStatus
+from health_summit.chat.models import Conversation, ConversationType, Message
 from health_summit.chat.permissions import require_direct_message_permission
 from health_summit.chat.publishing import emit_messages
-from health_summit.chat.read_marks import build_read_mark_upsert
 from health_summit.core.clock import get_now
 from health_summit.errors import ApiError, ConflictError
 from health_summit.extensions import db, limiter
@@ -20,6 +21,26 @@ SEND_LIMITS = {
     ConversationType.DIRECT: parse("60 per minute"),
 }
 
+# Advances the conversation's counters, marks it read by the author and inserts the message.
+APPEND_MESSAGE = select(Message).from_statement(
+    parse_sql("""
+        WITH counters AS (
+            UPDATE conversations SET last_sequence = last_sequence + 1, revision = revision + 1
+            WHERE id = :conversation_id
+            RETURNING last_sequence, revision
+        ), read_mark AS (
+            INSERT INTO read_marks (user_id, conversation_id, sequence)
+            SELECT :author_id, :conversation_id, last_sequence FROM counters
+            ON CONFLICT (user_id, conversation_id) DO UPDATE SET sequence = excluded.sequence
+        )
+        INSERT INTO messages
+            (id, conversation_id, author_id, sequence, revision, text, status, created_at)
+        SELECT :id, :conversation_id, :author_id, last_sequence, revision, :text, 'visible', :now
+        FROM counters
+        RETURNING *
+    """)
+)
+
 
 class SendRateError(ApiError):
     status = 429
@@ -28,26 +49,26 @@ class SendRateError(ApiError):
 def send_message(author: User, message_id: UUID, conversation_id: UUID, text: str) -> Message:
     """Store and emit a message. A repeated `message_id` returns the stored message."""
     conversation = get_conversation(author, conversation_id)
-    lock_message_id(message_id)
     if stored_message := db.session.get(Message, message_id):
-        if (stored_message.author_id, stored_message.conversation_id) != (
-            author.id,
-            conversation_id,
-        ):
-            raise ConflictError("message_id_in_use", f"Message id {message_id} is in use.")
-        return stored_message
-
+        return require_retry(stored_message, author, conversation)
     if recipient := find_other_user(author, conversation):
         require_direct_message_permission(author, recipient)
     require_send_rate(author, conversation.type)
-    message = append_message(author, message_id, conversation_id, text)
+
+    try:
+        message = append_message(author, message_id, conversation_id, text)
+    except IntegrityError:
+        # A concurrent retry has stored and emitted it.
+        return require_retry(db.session.get_one(Message, message_id), author, conversation)
     emit_messages("message:new", conversation, [message])
     return message
 
 
-def lock_message_id(message_id: UUID) -> None:
-    """Serialize concurrent retries of one message, on the upper 63 bits of `message_id`."""
-    db.session.execute(select(func.pg_advisory_xact_lock(message_id.int >> 65)))
+def require_retry(stored_message: Message, author: User, conversation: Conversation) -> Message:
+    """Return `stored_message`, unless another user or conversation holds its id."""
+    if stored_message.author_id != author.id or stored_message.conversation_id != conversation.id:
+        raise ConflictError("message_id_in_use", f"Message id {stored_message.id} is in use.")
+    return stored_message
 
 
 def require_send_rate(author: User, conversation_type: ConversationType) -> None:
@@ -58,32 +79,19 @@ def require_send_rate(author: User, conversation_type: ConversationType) -> None
 
 
 def append_message(author: User, message_id: UUID, conversation_id: UUID, text: str) -> Message:
-    """Advance the conversation's counters, insert the message and mark it read by `author`.
+    """Store a message in a transaction of its own, which ends the caller's.
 
-    This is one statement, because all senders to General wait for the same row lock.
+    All senders to General wait for one row lock. In autocommit mode PostgreSQL releases it by
+    itself; otherwise a worker would hold it for as long as a broadcast delays its COMMIT.
     """
-    counters = (
-        update(Conversation)
-        .where(Conversation.id == conversation_id)
-        .values(last_sequence=Conversation.last_sequence + 1, revision=Conversation.revision + 1)
-        .returning(Conversation.last_sequence, Conversation.revision)
-        .cte("counters")
-    )
-    sequence = select(counters.c.last_sequence).scalar_subquery()
-    statement = (
-        insert(Message)
-        .values(
-            id=message_id,
-            conversation_id=conversation_id,
-            author_id=author.id,
-            text=text,
-            # SQLAlchemy applies no column defaults to an INSERT with these CTEs.
-            status=MessageStatus.VISIBLE,
-            created_at=get_now(),
-            sequence=sequence,
-            revision=select(counters.c.revision).scalar_subquery(),
-        )
-        .add_cte(build_read_mark_upsert(author.id, conversation_id, sequence).cte("read_mark"))
-        .returning(Message)
-    )
-    return db.session.scalars(statement).one()
+    db.session.commit()
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    values = {
+        "id": message_id,
+        "conversation_id": conversation_id,
+        "author_id": author.id,
+        "text": text,
+        "now": get_now(),
+    }
+    message: Message = db.session.scalars(APPEND_MESSAGE, values).one()
+    return message

@@ -1,3 +1,4 @@
+from contextlib import ExitStack
 from functools import partial
 from uuid import uuid4
 
@@ -93,3 +94,15 @@ def test_general_limit_leaves_direct_messages_open(author, reader):
         author.send()
 
     assert author.post_message("Hello", author.open_conversation(reader))["sequence"] == 1
+
+
+def test_sending_leaves_no_pooled_connection_in_autocommit_mode(author):
+    author.post_message()
+
+    with ExitStack() as stack:
+        connections = [
+            stack.enter_context(db.engine.connect()) for _ in range(db.engine.pool.checkedin())
+        ]
+        modes = {connection.connection.dbapi_connection.autocommit for connection in connections}
+
+    assert modes == {False}

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, IconButton } from '../../../components';
+import { Button, Column, IconButton } from '../../../components';
 import { useAccent } from '../../../contexts/AccentContext';
 import { useCurrentUser } from '../../../hooks/useAccount';
 import { useBlockedUserIds } from '../../../hooks/useChat';
@@ -21,6 +21,10 @@ const SCROLL_ANCHORING = {
 };
 
 const getMessageId = message => message.id;
+
+function scrollToLatest(listRef) {
+  listRef.current?.scrollToEnd({ animated: false });
+}
 
 export function MessageList({
   conversation,
@@ -40,13 +44,20 @@ export function MessageList({
 
   useEffect(() => {
     if (isPending) {
-      listRef.current.scrollToEnd({ animated: false });
+      scrollToLatest(listRef);
     }
   }, [isPending]);
 
   function loadOlderMessages() {
     if (firstSequence > 1 && !loadOlder.isPending) {
       loadOlder.mutate(firstSequence);
+    }
+  }
+
+  // The keyboard and a growing composer shrink the list.
+  function keepLatestInView() {
+    if (!isScrolledUp) {
+      scrollToLatest(listRef);
     }
   }
 
@@ -58,7 +69,7 @@ export function MessageList({
   }
 
   return (
-    <>
+    <Column fills onLayout={keepLatestInView}>
       <FlashList
         ref={listRef}
         data={messages}
@@ -100,10 +111,10 @@ export function MessageList({
           icon="arrow-down"
           label={t('chat.jumpToLatest')}
           style={styles.jumpButton}
-          onPress={() => listRef.current.scrollToEnd({ animated: false })}
+          onPress={() => scrollToLatest(listRef)}
         />
       )}
-    </>
+    </Column>
   );
 }
 

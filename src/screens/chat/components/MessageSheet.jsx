@@ -45,7 +45,7 @@ function MessageOptions({ message, onReport, onDone }) {
     <>
       {!isOwn && (
         <Button
-          variant="neutral"
+          variant="secondary"
           icon="flag-outline"
           label={t('chat.report')}
           onPress={onReport}
@@ -95,7 +95,7 @@ function ReportReasons({ messageId, onDone }) {
       {REPORT_REASONS.map(reason => (
         <Button
           key={reason}
-          variant="neutral"
+          variant="secondary"
           label={t(`chat.reasons.${reason}`)}
           disabled={report.isPending}
           isBusy={report.isPending && report.variables.reason === reason}
