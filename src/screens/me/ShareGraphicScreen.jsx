@@ -11,7 +11,7 @@ import { Button, Header, Notice, Row, ScrollScreen } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { GRAPHIC_PIXELS, useGraphicExport } from '../../hooks/useShareGraphic';
-import { colors, radii, shadows, spacing, tones } from '../../theme';
+import { colors, radii, shadows, spacing } from '../../theme';
 import { Graphic, TEMPLATE_IDS } from './components/graphics/Graphic';
 import { TemplatePicker } from './components/TemplatePicker';
 
@@ -82,14 +82,13 @@ export function ShareGraphicScreen({ navigation }) {
       </View>
       <TemplatePicker value={templateId} onChange={setTemplateId} />
       {!photoUrl && (
-        <Notice
+        <Button
+          variant="text"
+          isCompact
           icon="camera-outline"
-          tone={tones.green}
-          message={t('me.shareGraphic.noPhoto')}
-          action={{
-            label: t('common.addPhoto'),
-            onPress: () => navigation.navigate('EditProfile'),
-          }}
+          label={t('common.addPhoto')}
+          style={styles.addPhoto}
+          onPress={() => navigation.navigate('EditProfile')}
         />
       )}
     </ScrollScreen>
@@ -99,6 +98,7 @@ export function ShareGraphicScreen({ navigation }) {
 const styles = StyleSheet.create({
   // Above the top edge, where no screen transition can reveal it.
   exportView: { position: 'absolute', bottom: '200%' },
+  addPhoto: { marginTop: -spacing.md },
   preview: {
     alignSelf: 'center',
     borderRadius: radii.hero,

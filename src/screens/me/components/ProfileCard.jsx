@@ -8,13 +8,14 @@ import {
   Button,
   Column,
   HeroCard,
-  Icon,
+  IconButton,
   Row,
   Tag,
-  Touchable,
 } from '../../../components';
-import { colors, tones } from '../../../theme';
+import { colors, radii, tones } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
+
+const MAX_HEADING_LENGTH = 24;
 
 export function ProfileCard({ user }) {
   const { t } = useTranslation();
@@ -22,48 +23,60 @@ export function ProfileCard({ user }) {
   const details = joinDetails(user.title, user.company);
   return (
     <HeroCard gap="gutter">
-      <Touchable
-        aria-label={t('me.menu.editProfile')}
-        onPress={() => navigation.navigate('EditProfile')}
-      >
-        <Row gap="md">
-          <Avatar person={user} size={68} />
-          <Column fills gap="xs">
+      <Row gap="md">
+        <Avatar person={user} size={68} />
+        <Column fills gap="xs">
+          <AppText
+            variant={
+              user.name.length > MAX_HEADING_LENGTH ? 'header' : 'heading'
+            }
+            color={colors.onAccent}
+            numberOfLines={3}
+          >
+            {user.name}
+          </AppText>
+          {Boolean(details) && (
             <AppText
-              variant="heading"
+              variant="secondary"
               color={colors.onAccent}
-              numberOfLines={3}
+              numberOfLines={2}
             >
-              {user.name}
+              {details}
             </AppText>
-            {Boolean(details) && (
-              <AppText
-                variant="secondary"
-                color={colors.onAccent}
-                numberOfLines={2}
-              >
-                {details}
-              </AppText>
-            )}
-            <Tag
-              label={t(`common.roles.${user.role}`)}
-              tone={tones.onAccent}
-              style={styles.role}
-            />
-          </Column>
-          <Icon name="create-outline" size={22} color={colors.onAccent} />
-        </Row>
-      </Touchable>
-      <Button
-        variant="light"
-        icon="qr-code-outline"
-        label={t('me.menu.qrCard')}
-        onPress={() => navigation.navigate('MyQrCard')}
-      />
+          )}
+          <Tag
+            label={t(`common.roles.${user.role}`)}
+            tone={tones.onAccent}
+            style={styles.role}
+          />
+        </Column>
+      </Row>
+      <Row>
+        <Button
+          fills
+          variant="light"
+          icon="qr-code-outline"
+          label={t('me.menu.qrCard')}
+          onPress={() => navigation.navigate('MyQrCard')}
+        />
+        <IconButton
+          icon="create-outline"
+          label={t('me.menu.editProfile')}
+          color={colors.onAccent}
+          style={styles.edit}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </Row>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
+  edit: {
+    width: 50,
+    height: 50,
+    borderRadius: radii.control,
+    backgroundColor: colors.onAccentFill,
+  },
   role: { alignSelf: 'flex-start' },
 });

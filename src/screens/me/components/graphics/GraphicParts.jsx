@@ -67,10 +67,10 @@ export function GraphicBrand({ eventName, color }) {
   );
 }
 
-export function GraphicPhoto({ person, size, style }) {
+export function GraphicPhoto({ person, size, tone, style }) {
   return (
     <View style={[styles.photo, { padding: size * 0.035 }, style]}>
-      <Avatar person={person} size={size} />
+      <Avatar person={person} size={size} tone={tone} />
     </View>
   );
 }

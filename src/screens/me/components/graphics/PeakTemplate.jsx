@@ -48,7 +48,12 @@ export function PeakTemplate({ person, eventName, dates, venueName }) {
       {HALO_DIAMETERS.map(diameter => (
         <GraphicCircle key={diameter} {...SUN} diameter={diameter} />
       ))}
-      <GraphicPhoto person={person} size={PHOTO_SIZE} style={styles.photo} />
+      <GraphicPhoto
+        person={person}
+        size={PHOTO_SIZE}
+        tone={palette.initials}
+        style={styles.photo}
+      />
       <Svg {...CANVAS} style={styles.landscape}>
         {STARS.map(([cx, cy, r]) => (
           <Circle key={cx} cx={cx} cy={cy} r={r} fill={palette.detail} />
@@ -74,7 +79,6 @@ export function PeakTemplate({ person, eventName, dates, venueName }) {
         <GraphicText
           size={20}
           fittingLength={44}
-          numberOfLines={1}
           fontFamily={fonts.medium}
           color={palette.detail}
         >
@@ -108,6 +112,5 @@ const styles = StyleSheet.create({
     left: SUN.x,
     top: SUN.y,
     transform: [{ translateX: '-50%' }, { translateY: '-50%' }],
-    backgroundColor: palette.emphasis,
   },
 });

@@ -47,7 +47,7 @@ export function PortraitTemplate({ person, eventName, dates, venueName }) {
       <View style={styles.brand}>
         <GraphicBrand eventName={eventName} color={palette.ink} />
       </View>
-      <GraphicPhoto person={person} size={252} />
+      <GraphicPhoto person={person} size={252} tone={palette.initials} />
       <View style={styles.label}>
         <GradientFill />
         <GraphicText size={25}>

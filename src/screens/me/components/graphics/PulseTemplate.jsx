@@ -35,7 +35,7 @@ export function PulseTemplate({ person, eventName, dates, venueName }) {
       />
       <Column gap="xl">
         <Row gap="lg">
-          <GraphicPhoto person={person} size={132} />
+          <GraphicPhoto person={person} size={132} tone={palette.initials} />
           <Column fills gap="xs">
             <GraphicText size={33} fittingLength={16} numberOfLines={3}>
               {person.name}
@@ -45,8 +45,7 @@ export function PulseTemplate({ person, eventName, dates, venueName }) {
             </GraphicText>
             <GraphicText
               size={21}
-              fittingLength={24}
-              numberOfLines={1}
+              fittingLength={28}
               fontFamily={fonts.bold}
               color={palette.emphasis}
             >
@@ -66,5 +65,5 @@ export function PulseTemplate({ person, eventName, dates, venueName }) {
 const styles = StyleSheet.create({
   template: { flex: 1, justifyContent: 'space-between', padding: 40 },
   watermark: { position: 'absolute', left: 110, top: 50, opacity: 0.08 },
-  rule: { height: 1.5, backgroundColor: colors.onAccentTrack },
+  rule: { height: 2, backgroundColor: colors.onAccentTrack },
 });
