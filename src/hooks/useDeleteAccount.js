@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '../contexts/AuthContext';
 import { useFeedback } from '../contexts/FeedbackContext';
-import { getTargetKey } from '../services/leadQueue';
 import { deleteAccount } from '../services/meApi';
+import { getTargetKey } from '../utils/leadEntries';
 import { useLeadQueue } from './useLeadQueue';
 
 export function useDeleteAccount() {

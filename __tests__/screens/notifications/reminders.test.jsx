@@ -1,3 +1,6 @@
+/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
+
+import notifee from '@notifee/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createPushGateway } from '../../../src/adapters/pushGateway';
@@ -66,7 +69,7 @@ function listTriggerTimes() {
 
 async function pressStar() {
   await openScreen('SessionDetail', { sessionId: SESSION.id });
-  fireEvent.press(screen.getByLabelText(/my schedule/i));
+  fireEvent.press(screen.getByText(/(Add to|Remove from) my schedule/));
   await advanceTime();
 }
 
@@ -128,6 +131,17 @@ describe('trigger times', () => {
     await advanceTime();
 
     expect(listTriggerTimes()).toEqual([]);
+  });
+
+  test('a phone in another time zone gets the same trigger and the event’s time', async () => {
+    global.setTimeZone('Asia/Kolkata');
+    expect(new Date(NOW).getTimezoneOffset()).toBe(-330);
+
+    await renderWithNotifee();
+
+    const [notification] = notifee.createTriggerNotification.mock.lastCall;
+    expect(listTriggerTimes()).toEqual([TRIGGER_TIME]);
+    expect(notification.body).toBe('Starts at 11:30 · Stage B');
   });
 
   test.each([7, -90])(

@@ -21,8 +21,8 @@ import {
 } from '../../hooks/useAnnouncements';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { getRequestLimit } from '../../services/apiLimits';
-import { createClientId } from '../../utils/createClientId';
 import { showFieldErrors } from '../../utils/forms';
+import { createUuid } from '../../utils/uuid';
 
 const EMPTY_DRAFT = { role: null, title: '', body: '', sendEmail: false };
 
@@ -31,7 +31,7 @@ export function NewAnnouncementScreen({ navigation }) {
   const { requestConfirmation, showToast } = useFeedback();
   const audiencesQuery = useAnnouncementAudiences();
   const sendAnnouncement = useSendAnnouncement();
-  const [id] = useState(createClientId);
+  const [id] = useState(createUuid);
   const form = useForm({ defaultValues: EMPTY_DRAFT });
   const { control } = form;
   const { field: roleField } = useController({ control, name: 'role' });
