@@ -6,10 +6,10 @@ import notifee, {
 
 import { createPushGateway } from '../../src/adapters/pushGateway';
 import { MINUTE_MS } from '../../src/utils/time';
-import { installFakeNotifee } from '../support/fakeNotifee';
+import { resetNotifee } from '../support/fakeNotifee';
 
 jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
+  require('../support/fakeNotifee'),
 );
 
 let system;
@@ -24,7 +24,7 @@ function createPressEvent(sessionId, type = EventType.PRESS) {
 }
 
 beforeEach(() => {
-  system = installFakeNotifee();
+  system = resetNotifee();
 });
 
 describe('scheduling', () => {

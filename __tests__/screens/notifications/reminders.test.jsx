@@ -7,12 +7,12 @@ import { createPushGateway } from '../../../src/adapters/pushGateway';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { MINUTE_MS } from '../../../src/utils/time';
 import { createFakeAdapters } from '../../support/fakeAdapters';
-import { installFakeNotifee } from '../../support/fakeNotifee';
+import { resetNotifee } from '../../support/fakeNotifee';
 import { advanceTime, openScreen, renderApp } from '../../support/renderApp';
 import { createSample, NOW } from '../../support/samples';
 
 jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
+  require('../../support/fakeNotifee'),
 );
 
 // Starts at 11:30 in the event's time zone.
@@ -83,7 +83,7 @@ function createServerReminder() {
 }
 
 beforeEach(() => {
-  system = installFakeNotifee();
+  system = resetNotifee();
 });
 
 describe('trigger times', () => {

@@ -20,7 +20,7 @@ def create_client(email):
 
 def require_success(response):
     assert response.status_code < 300, response.text
-    return response.json
+    return response.get_json(silent=True)
 
 
 def find_session_id(title):
