@@ -2,9 +2,11 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
+from flask import Response
 from flask_smorest import Blueprint
 
 from health_summit.accounts.access import get_current_user
+from health_summit.core.json_lists import build_json_response
 from health_summit.extensions import limiter
 from health_summit.questions import service, views
 from health_summit.questions.models import Question
@@ -23,9 +25,9 @@ blueprint = Blueprint("questions", __name__)
 
 @blueprint.get("/sessions/<uuid:session_id>/questions")
 @blueprint.response(200, QuestionSchema(many=True))
-def list_questions(session_id: UUID) -> Sequence[QuestionView]:
+def list_questions(session_id: UUID) -> Response:
     """List a session's visible questions, by upvotes and then oldest first."""
-    return views.list_session_questions(get_current_user(), session_id)
+    return build_json_response(views.serialize_session_questions(get_current_user(), session_id))
 
 
 @blueprint.get("/sessions/<uuid:session_id>/questions/count")

@@ -7,10 +7,12 @@ from uuid import UUID
 from sqlalchemy import Boolean, Row, bindparam, case, exists, func, or_, select
 
 from health_summit.accounts.models import User
+from health_summit.core.json_lists import select_json_list
 from health_summit.core.queries import get_or_raise
 from health_summit.extensions import db
 from health_summit.programme.models import Session
 from health_summit.questions.models import Question, QuestionStatus, Upvote
+from health_summit.questions.schemas import QuestionSchema
 
 QuestionView = Row[*tuple[Any, ...]]
 
@@ -35,9 +37,16 @@ QUESTIONS_QUERY = select(
     HAS_UPVOTED.label("has_upvoted"),
 ).outerjoin(User, User.id == Question.author_id)
 QUESTION_BY_ID_QUERY = QUESTIONS_QUERY.where(Question.id == bindparam("question_id"))
-SESSION_QUESTIONS_QUERY = QUESTIONS_QUERY.where(
+SESSION_QUESTIONS = QUESTIONS_QUERY.where(
     Question.session_id == bindparam("session_id"), IS_VISIBLE
-).order_by(Question.upvote_count.desc(), Question.created_at, Question.id)
+).subquery()
+SESSION_QUESTIONS_JSON_QUERY = select_json_list(
+    SESSION_QUESTIONS,
+    QuestionSchema(),
+    SESSION_QUESTIONS.c.upvote_count.desc(),
+    SESSION_QUESTIONS.c.created_at,
+    SESSION_QUESTIONS.c.id,
+)
 QUESTION_COUNT_QUERY = select(func.count()).where(
     Question.session_id == bindparam("session_id"), IS_VISIBLE
 )
@@ -55,12 +64,12 @@ def get_question(viewer: User | None, question_id: UUID) -> QuestionView:
     return db.session.execute(QUESTION_BY_ID_QUERY, parameters).one()
 
 
-def list_session_questions(viewer: User, session_id: UUID) -> Sequence[QuestionView]:
+def serialize_session_questions(viewer: User, session_id: UUID) -> str:
     parameters = get_viewer_parameters(viewer) | {"session_id": session_id}
-    questions = db.session.execute(SESSION_QUESTIONS_QUERY, parameters).all()
-    if not questions:
+    questions_json = db.session.execute(SESSION_QUESTIONS_JSON_QUERY, parameters).scalar_one()
+    if questions_json == "[]":
         get_or_raise(Session, session_id)
-    return questions
+    return questions_json
 
 
 def count_session_questions(session_id: UUID) -> int:

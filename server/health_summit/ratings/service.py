@@ -4,8 +4,9 @@ from dataclasses import dataclass
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, true, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import load_only
 
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
@@ -19,6 +20,15 @@ from health_summit.programme.models import Session, SessionType
 from health_summit.ratings.models import Rating
 
 LATE_SESSION_EDIT_PERIOD = timedelta(hours=1)
+
+OWN_RATINGS_QUERY = (
+    select(Rating.session_id, Rating.stars, Rating.comment, Session.day, Session.end, Event)
+    .join_from(Rating, Session)
+    .join(Event, true())
+    .options(load_only(Event.first_day, Event.second_day, Event.time_zone))
+    .where(Rating.user_id == bindparam("user_id"))
+    .order_by(Session.start)
+)
 
 
 @dataclass(frozen=True)
@@ -36,18 +46,10 @@ def get_edit_deadline(event: Event, day: int, session_end: datetime) -> datetime
 
 
 def list_own_ratings(user: User) -> list[OwnRating]:
-    rows = db.session.execute(
-        select(Rating.session_id, Rating.stars, Rating.comment, Session.day, Session.end)
-        .join(Session)
-        .where(Rating.user_id == user.id)
-        .order_by(Session.start)
-    ).all()
-    if not rows:
-        return []
-    event = get_event()
+    rows = db.session.execute(OWN_RATINGS_QUERY, {"user_id": user.id})
     return [
         OwnRating(session_id, stars, comment, get_edit_deadline(event, day, end))
-        for session_id, stars, comment, day, end in rows
+        for session_id, stars, comment, day, end, event in rows
     ]
 
 

@@ -54,16 +54,19 @@ def list_speaker_feedback(speaker: User) -> Sequence[object]:
 def get_rating_summary(user: User, session_id: UUID) -> RatingSummary:
     if not can_moderate_session(user, get_or_raise(Session, session_id)):
         raise ForbiddenError("moderator_only", "Only speakers and organizers can read ratings.")
+    counts_query = select(Rating.stars, func.count()).filter_by(session_id=session_id)
+    counts_by_stars = dict(db.session.execute(counts_query.group_by(Rating.stars)).all())
     # Ordered by content, because the order of submission could identify a rater.
-    ratings = db.session.execute(
+    comments = db.session.execute(
         select(Rating.stars, Rating.comment)
-        .filter_by(session_id=session_id)
+        .where(Rating.session_id == session_id, Rating.comment != "")
         .order_by(Rating.stars.desc(), Rating.comment)
     ).all()
-    all_stars = [rating.stars for rating in ratings]
+    rating_count = sum(counts_by_stars.values())
+    star_total = sum(stars * count for stars, count in counts_by_stars.items())
     return RatingSummary(
-        rating_count=len(ratings),
-        average_stars=sum(all_stars) / len(ratings) if ratings else None,
-        star_counts=[all_stars.count(stars) for stars in range(MIN_STARS, MAX_STARS + 1)],
-        comments=[rating for rating in ratings if rating.comment],
+        rating_count=rating_count,
+        average_stars=star_total / rating_count if rating_count else None,
+        star_counts=[counts_by_stars.get(stars, 0) for stars in range(MIN_STARS, MAX_STARS + 1)],
+        comments=comments,
     )

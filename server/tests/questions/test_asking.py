@@ -24,6 +24,14 @@ def test_question_reaches_only_the_watchers_of_its_session(client):
     assert other_watcher.get_payloads("question:new") == []
 
 
+def test_list_item_equals_the_response_to_asking(client):
+    session = SessionFactory()
+
+    question = ask_question(client, session, 'Is "5 < 6" a \\ test? 🧬').json
+
+    assert list_questions(client, session.id) == [question]
+
+
 def test_unknown_session_cannot_be_watched(client):
     acknowledgement = client.connect_socket().emit("session:watch", {"sessionId": str(uuid4())})
 

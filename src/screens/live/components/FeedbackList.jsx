@@ -13,9 +13,10 @@ import {
 import { useEventTime } from '../../../hooks/useEvent';
 import { useNow } from '../../../hooks/useNow';
 import { useSessions } from '../../../hooks/useProgramme';
-import { colors, tones } from '../../../theme';
+import { colors } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { isInProgress } from '../../../utils/time';
+import { SessionStatusTags } from '../../agenda/components/SessionStatusTags';
 
 function joinFeedback(sessions, feedbackList) {
   const feedbackById = new Map(
@@ -59,19 +60,13 @@ function FeedbackCard({ item, now, onPress }) {
   const { t } = useTranslation();
   const eventTime = useEventTime();
   const { ratingCount, averageStars, openQuestionCount } = item;
-  const isCancelled = item.status === 'cancelled';
   return (
     <Card onPress={onPress}>
-      <Row isSpread>
+      <Row isSpread wraps>
         <AppText variant="secondary">
           {joinDetails(eventTime.formatInterval(item), item.room)}
         </AppText>
-        {isCancelled && (
-          <Tag label={t('live.feedback.cancelled')} tone={tones.neutral} />
-        )}
-        {!isCancelled && isInProgress(item, now) && (
-          <Tag label={t('live.feedback.live')} tone={tones.danger} hasDot />
-        )}
+        <SessionStatusTags session={item} isLive={isInProgress(item, now)} />
       </Row>
       <Row isSpread>
         <AppText variant="cardTitle" numberOfLines={3}>
@@ -87,7 +82,7 @@ function FeedbackCard({ item, now, onPress }) {
             color={ratingCount ? colors.star : colors.secondary}
           />
           {ratingCount > 0 && (
-            <AppText variant="control">{averageStars.toFixed(1)}</AppText>
+            <AppText variant="control">{`${averageStars.toFixed(1)} ·`}</AppText>
           )}
           <AppText variant="secondary">
             {t('live.feedback.ratingCount', { count: ratingCount })}

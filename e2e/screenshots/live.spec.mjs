@@ -1,0 +1,134 @@
+import { LOGINS, test } from '../support/fixtures.mjs';
+
+const LIVE_TITLE = 'What biological age tests really measure';
+const LONG_TEXT =
+  'If two laboratories give the same patient biological ages that are eleven years apart, which result should a family doctor discuss, and what should the advice be?';
+
+async function openSessionScreen(phone, name, title = LIVE_TITLE) {
+  const { id } = await phone.server.findSession(title);
+  await phone.openScreen(name, { sessionId: id });
+}
+
+test('Q&A', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee);
+  await openSessionScreen(phone, 'Questions');
+  await phone.getByRole('radio', 'Epigenetic clock').click();
+  await phone.captureScreen('live-questions-unvoted');
+
+  await phone.pressButton('Vote');
+  await phone.getByRole('checkbox', /How much do results vary/).click();
+  await phone.getText('62 votes').waitFor();
+  await phone.captureScreen('live-questions');
+
+  await phone.getByRole('switch', 'Ask anonymously').click();
+  await phone.getField('Ask a question').fill(LONG_TEXT);
+  await phone.setOnline(false);
+  await phone.pressButton('Send');
+  await phone.captureScreen('live-questions-offline');
+});
+
+test('Q&A without content', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee);
+  await openSessionScreen(phone, 'SessionPolls', 'Reading a CGM trace');
+  await phone.getText('No polls yet').waitFor();
+  await phone.captureScreen('live-polls-empty');
+
+  await openSessionScreen(phone, 'Questions', 'Reading a CGM trace');
+  await phone.getText('No questions yet').waitFor();
+  await phone.captureScreen('live-questions-empty');
+
+  await phone.failRequests('/sessions/*/questions');
+  await openSessionScreen(phone, 'Questions');
+  await phone.getText('That didn’t load').waitFor();
+  await phone.captureScreen('live-questions-error');
+
+  await phone.stallRequests('/sessions/*/polls');
+  await openSessionScreen(phone, 'SessionPolls', 'Adding life to years');
+  await phone.captureScreen('live-polls-loading');
+});
+
+test('poll with long text', async ({ openPhone, server }) => {
+  const { call } = await server.signIn(LOGINS.organizer);
+  const { id } = await call('POST /organizer/polls', {
+    question: LONG_TEXT,
+    options: [{ label: LONG_TEXT.slice(0, 100) }, { label: 'Neither' }],
+  });
+  await call(`PUT /organizer/polls/${id}/status`, { status: 'open' });
+  const phone = await openPhone(LOGINS.attendee);
+  await phone.openScreen('Poll', { pollId: id });
+  await phone.getByRole('radio', /^If two/).click();
+  await phone.pressButton('Vote');
+  await phone.getText('1 vote').waitFor();
+  await phone.captureScreen('live-poll-long-text');
+
+  await call(`DELETE /organizer/polls/${id}`);
+  await phone.getText('This poll was removed').waitFor();
+  await phone.captureScreen('live-poll-removed');
+});
+
+test('rating', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee);
+  await openSessionScreen(phone, 'SessionDetail', 'Reading a CGM trace');
+  await phone.getText('Opens at 11:30').scrollIntoViewIfNeeded();
+  await phone.captureScreen('live-rating-not-started');
+
+  await openSessionScreen(phone, 'SessionDetail');
+  await phone.getByRole('radio', '4 stars').scrollIntoViewIfNeeded();
+  await phone.captureScreen('live-rating-open');
+
+  await phone.getByRole('radio', '4 stars').click();
+  await phone.getField('Comment (optional)').fill(LONG_TEXT);
+  await phone.captureScreen('live-rating-dialog');
+
+  await phone.pressButton('Send rating');
+  await phone.getText('Your rating').waitFor();
+  await phone.captureScreen('live-rating-saved');
+});
+
+test('speaker', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.speaker);
+  await phone.openScreen('MySessions');
+  await phone.getText('28 ratings').waitFor();
+  await phone.captureScreen('live-my-sessions');
+
+  await phone.pressButton(new RegExp(LIVE_TITLE));
+  await phone.getText('4 questions').waitFor();
+  await phone.captureScreen('live-feedback');
+
+  await phone.pressButton(/Q&A/);
+  await phone.getButton('Mark answered').first().waitFor();
+  await phone.captureScreen('live-questions-speaker');
+
+  await openSessionScreen(phone, 'SessionFeedback', 'Design a biomarker study');
+  await phone.getText('No ratings yet').waitFor();
+  await phone.captureScreen('live-feedback-empty');
+});
+
+test('organizer', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.organizer);
+  await phone.openScreen('OrganizerRatings');
+  await phone.getText('48 ratings').waitFor();
+  await phone.captureScreen('live-organizer-ratings');
+
+  await phone.openScreen('OrganizerQuestions');
+  await phone.getButton('Restore').waitFor();
+  await phone.captureScreen('live-organizer-questions');
+
+  await phone.openScreen('OrganizerPolls');
+  await phone.getButton('Close poll').waitFor();
+  await phone.captureScreen('live-organizer-polls');
+
+  await phone.getButton('Edit').first().click();
+  await phone.captureScreen('live-poll-editor-frozen');
+
+  await phone.pressButton('Back');
+  await phone.pressButton('New poll');
+  await phone.pressButton('Add an option');
+  await phone.getField('Option 1').fill('Yes');
+  await phone.getField('Option 2').fill('yes');
+  await phone.pressButton('Save draft');
+  await phone.captureScreen('live-poll-editor-error');
+
+  await phone.pressButton(/Whole event/);
+  await phone.captureScreen('live-poll-editor-session');
+});
