@@ -59,7 +59,6 @@ export function MyQrCardScreen({ navigation }) {
       </QueryView>
       <ListGroup>
         <SwitchRow
-          icon="mail-outline"
           label={t('leads.card.shareEmail')}
           hint={t('leads.card.shareEmailHint')}
           value={shareEmailWithExhibitors}

@@ -67,42 +67,27 @@ export function LeadSheet({ initialTarget, isLiveScan, onSaved, onClose }) {
     }
   }
 
-  const closeSheet = () =>
-    isLiveScan && hasNothingToKeep ? discardEntry() : saveAndLeave(onClose);
+  // An unknown badge that was just scanned, with nothing noted, is not worth an entry.
+  const isDisposable = isLiveScan && hasNothingToKeep;
+  const closeSheet = isDisposable ? discardEntry : () => saveAndLeave(onClose);
+  const canDiscard = isRejected ? !isDisposable : entry.isLocal && !isLiveScan;
 
-  const footer = isRejected ? (
+  const footer = (
     <Column>
-      <Button
-        variant="neutral"
-        label={isLiveScan ? t('leads.sheet.scanAgain') : t('leads.sheet.keep')}
-        onPress={closeSheet}
-      />
-      <Button
-        variant="dangerText"
-        label={t('leads.sheet.discard')}
-        onPress={discardEntry}
-      />
-    </Column>
-  ) : (
-    <Column>
-      <Button
-        label={t('leads.sheet.save')}
-        onPress={() => saveAndLeave(onSaved)}
-      />
-      {isLiveScan ? (
+      {isRejected ? (
         <Button
-          variant="text"
-          label={t('leads.sheet.saveAndScan')}
+          variant="secondary"
+          label={isDisposable ? t('leads.sheet.scanAgain') : t('leads.sheet.keep')}
           onPress={closeSheet}
         />
       ) : (
-        entry.isLocal && (
-          <Button
-            variant="dangerText"
-            label={t('leads.sheet.discard')}
-            onPress={discardEntry}
-          />
-        )
+        <Button label={t('leads.sheet.save')} onPress={() => saveAndLeave(onSaved)} />
+      )}
+      {isLiveScan && !isRejected && (
+        <Button variant="text" label={t('leads.sheet.saveAndScan')} onPress={closeSheet} />
+      )}
+      {canDiscard && (
+        <Button variant="dangerText" label={t('leads.sheet.discard')} onPress={discardEntry} />
       )}
     </Column>
   );

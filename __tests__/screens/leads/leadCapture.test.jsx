@@ -1,0 +1,219 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeAdapters } from '../../support/fakeAdapters';
+import { createErrorResponse } from '../../support/fakeApi';
+import { advanceTime, openScreen, renderApp } from '../../support/renderApp';
+import { createSample, SAMPLE_ID } from '../../support/samples';
+
+const CODE = 'K7M4QX9TRD';
+const lead = createSample('Lead', { name: 'Priya Nair', note: '', overflowNotes: [] });
+
+async function renderStaffScreen(routeName, { responses, params, ...options } = {}) {
+  const app = await renderApp({
+    user: { role: 'exhibitor', exhibitorId: SAMPLE_ID },
+    responses: {
+      'GET /leads': [],
+      'POST /leads/scans': { lead, isNew: true },
+      ...responses,
+    },
+    ...options,
+  });
+  await openScreen(routeName, params);
+  const listBodies = operation =>
+    app.requests.filter(request => request.operation === operation).map(({ body }) => body);
+  return {
+    ...app,
+    listScans: () => listBodies('POST /leads/scans'),
+    listEdits: () => listBodies('PATCH /leads/{lead_id}'),
+  };
+}
+
+async function scanCode(text = CODE) {
+  for (let frame = 0; frame < 3; frame += 1) {
+    fireEvent(screen.getByTestId('scanner'), 'scan', text);
+  }
+  await advanceTime();
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTime();
+}
+
+function typeNote(text) {
+  fireEvent.changeText(screen.getByLabelText('Note'), text);
+}
+
+function createDeferredResponse() {
+  let resolve;
+  const promise = new Promise(resolvePromise => (resolve = resolvePromise));
+  return { respond: () => promise, resolve };
+}
+
+test('a code reported on every frame is queued once', async () => {
+  const { listScans } = await renderStaffScreen('LeadScanner');
+
+  await scanCode();
+
+  expect(listScans()).toHaveLength(1);
+  expect(screen.getByText('New lead')).toBeOnTheScreen();
+});
+
+test('a badge that is still in view does not reopen the sheet', async () => {
+  await renderStaffScreen('LeadScanner');
+  await scanCode();
+  await pressButton('Save and scan next');
+
+  await scanCode();
+
+  expect(screen.queryByLabelText('Note')).toBeNull();
+});
+
+test('a foreign QR code is refused without a request', async () => {
+  const { listScans } = await renderStaffScreen('LeadScanner');
+
+  await scanCode('https://example.org');
+
+  expect(screen.getByText('Badge not recognised')).toBeOnTheScreen();
+  expect(listScans()).toEqual([]);
+});
+
+test('a scan that cannot be stored is reported as not saved', async () => {
+  const { adapters } = await renderStaffScreen('LeadScanner');
+  const { setItem } = adapters.storage;
+  adapters.storage.setItem = (key, value) =>
+    key.startsWith('leadQueue') ? Promise.reject(new Error('Disk full')) : setItem(key, value);
+
+  await scanCode();
+
+  expect(screen.getByText(/Not saved/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Note')).toBeNull();
+});
+
+test('closing the sheet saves the typed note', async () => {
+  const { listEdits } = await renderStaffScreen('LeadScanner');
+  await scanCode();
+  typeNote('Quote');
+
+  await pressButton('Close');
+
+  expect(listEdits()).toMatchObject([{ baseNote: '', note: 'Quote' }]);
+});
+
+test('moving the app to the background saves the typed note', async () => {
+  const { listEdits } = await renderStaffScreen('LeadScanner');
+  await scanCode();
+  typeNote('Quote');
+
+  act(() => focusManager.setFocused(false));
+  await advanceTime();
+  act(() => focusManager.setFocused(true));
+
+  expect(listEdits()).toMatchObject([{ note: 'Quote' }]);
+});
+
+test('a note over the limit keeps the sheet open', async () => {
+  await renderStaffScreen('LeadScanner');
+  await scanCode();
+  typeNote('x'.repeat(2001));
+
+  await pressButton('Close');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('x'.repeat(2001));
+});
+
+test('a note typed before the lead arrives does not replace its note', async () => {
+  const response = createDeferredResponse();
+  const responses = { 'POST /leads/scans': response.respond };
+  const { listEdits } = await renderStaffScreen('LeadScanner', { responses });
+  await scanCode();
+  typeNote('Mine');
+
+  response.resolve({ lead: { ...lead, note: 'Theirs' }, isNew: false });
+  await advanceTime();
+  await pressButton('Save and scan next');
+
+  expect(listEdits()).toMatchObject([{ baseNote: '', note: 'Mine' }]);
+});
+
+test('a list response that predates a scan does not drop the lead', async () => {
+  const response = createDeferredResponse();
+  await renderStaffScreen('LeadScanner', { responses: { 'GET /leads': response.respond } });
+  await scanCode();
+  await pressButton('Save lead');
+
+  response.resolve([]);
+  await advanceTime();
+
+  expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
+});
+
+test('a failed upload is retried with the same operation id', async () => {
+  const responses = { 'POST /leads/scans': createErrorResponse(503, 'service_unavailable') };
+  const { listScans } = await renderStaffScreen('LeadScanner', { responses });
+  await scanCode();
+
+  await advanceTime(10000);
+
+  const [firstScan] = listScans();
+  expect(listScans()).toEqual([firstScan, firstScan]);
+});
+
+test('an unsynced scan stays in storage when the token is revoked', async () => {
+  const responses = { 'POST /leads/scans': createErrorResponse(401, 'invalid_token') };
+  const { adapters, account } = await renderStaffScreen('LeadScanner', { responses });
+
+  await scanCode();
+
+  expect(adapters.tokenStore.clear).toHaveBeenCalled();
+  expect(adapters.storage.entries.get(`leadQueue:${account.id}`)).toContain(CODE);
+});
+
+test('without camera permission a typed code is captured', async () => {
+  const permissions = { ...createFakeAdapters().permissions, request: async () => 'denied' };
+  const { listScans } = await renderStaffScreen('LeadScanner', { adapters: { permissions } });
+
+  fireEvent.changeText(screen.getByLabelText('Badge code'), 'k7m4q x9trd');
+  await pressButton('Add lead');
+
+  expect(screen.getByText('The camera is turned off')).toBeOnTheScreen();
+  expect(listScans()).toMatchObject([{ code: CODE, source: 'manual' }]);
+});
+
+test('the camera resumes after returning from another screen', async () => {
+  await renderStaffScreen('LeadScanner');
+  const isCameraActive = () =>
+    screen.getByTestId('scanner', { includeHiddenElements: true }).props.isActive;
+  await openScreen('Reports');
+  expect(isCameraActive()).toBe(false);
+
+  await pressButton('Back');
+
+  expect(isCameraActive()).toBe(true);
+});
+
+describe('lead detail', () => {
+  const options = { params: { leadId: lead.id }, responses: { 'GET /leads': [lead] } };
+
+  test('a typed note stays when a colleague deletes the lead', async () => {
+    const { socket } = await renderStaffScreen('LeadDetail', options);
+    typeNote('Quote');
+
+    act(() => socket.emit('lead:deleted', { id: lead.id }));
+    await advanceTime();
+
+    expect(screen.getByText('This lead was deleted')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Quote');
+  });
+
+  test('a deleted lead leaves the list', async () => {
+    await renderStaffScreen('Leads', options);
+    await pressButton(/Priya Nair/);
+
+    await pressButton('Delete lead');
+    await pressButton('Delete lead');
+
+    expect(screen.getByText('Scan your first badge')).toBeOnTheScreen();
+  });
+});
