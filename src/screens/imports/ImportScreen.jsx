@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components';
@@ -17,42 +18,40 @@ export function ImportScreen({ route }) {
   const { t } = useTranslation();
   const { kind } = route.params;
   const upload = useUploadImport(kind);
-  const header = <Header title={t(`imports.${kind}.title`)} />;
-  const fileStepProps = { kind, header, onChooseFile: () => upload.mutate() };
+  // Kept apart from the mutation, so that cancelling the picker leaves the preview in place.
+  const [uploadedFile, setUploadedFile] = useState(null);
+  const stepProps = {
+    kind,
+    header: <Header title={t(`imports.${kind}.title`)} />,
+    isUploading: upload.isPending,
+    onChooseFile: () =>
+      upload.mutate(undefined, {
+        onSuccess: file => file && setUploadedFile(file),
+        onError: () => setUploadedFile(null),
+      }),
+  };
 
-  if (!upload.data) {
-    return (
-      <FileStep
-        {...fileStepProps}
-        error={upload.error}
-        isBusy={upload.isPending}
-      />
-    );
-  }
-  return <JobSteps {...upload.data} fileStepProps={fileStepProps} />;
+  return uploadedFile ? (
+    <JobSteps key={uploadedFile.jobId} {...uploadedFile} {...stepProps} />
+  ) : (
+    <FileStep {...stepProps} error={upload.error} />
+  );
 }
 
-function JobSteps({ jobId, fileName, fileStepProps }) {
-  const { header, onChooseFile } = fileStepProps;
+function JobSteps({ jobId, ...stepProps }) {
   const { data: job, error } = useImportJob(jobId);
 
   if (job?.status === 'done') {
-    return <ResultStep header={header} job={job} />;
+    return <ResultStep {...stepProps} job={job} />;
   }
   const refusal = error && isRejection(error) ? error : job?.error;
   if (refusal) {
-    return <FileStep {...fileStepProps} error={refusal} />;
+    return <FileStep {...stepProps} error={refusal} />;
   }
   if (!job?.preview || job.status === 'importing') {
-    return <ProgressStep header={header} job={job} fileName={fileName} />;
+    return <ProgressStep {...stepProps} job={job} />;
   }
   return (
-    <PreviewStep
-      header={header}
-      job={job}
-      fileName={fileName}
-      isRefreshing={isJobPending(job)}
-      onChooseFile={onChooseFile}
-    />
+    <PreviewStep {...stepProps} job={job} isRefreshing={isJobPending(job)} />
   );
 }

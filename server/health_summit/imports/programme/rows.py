@@ -14,11 +14,13 @@ from health_summit.imports.programme.intervals import read_interval
 from health_summit.imports.programme.speaker_cells import SpeakerReference, read_speakers
 from health_summit.imports.report import NoteCode, RowError, RowResult
 from health_summit.programme.models import SessionStatus, SessionType
+from health_summit.programme.organizer_schemas import (
+    MAX_CAPACITY,
+    MAX_DESCRIPTION_LENGTH,
+    MAX_LABEL_LENGTH,
+    MAX_TITLE_LENGTH,
+)
 
-MAX_TITLE_LENGTH = 200
-MAX_DESCRIPTION_LENGTH = 5000
-MAX_LABEL_LENGTH = 80
-MAX_CAPACITY = 10_000
 MAX_ID_LENGTH = 200
 
 COLUMN_SPEC = ColumnSpec(

@@ -7,8 +7,8 @@ from health_summit.accounts.schemas import MAX_NAME_LENGTH
 from health_summit.imports.files.record import Record, parse_email
 from health_summit.imports.files.text import format_cell, normalize_words
 from health_summit.imports.report import NoteCode, RowError
+from health_summit.programme.organizer_schemas import MAX_SPEAKER_COUNT
 
-MAX_SPEAKER_COUNT = 20
 MAX_CELL_LENGTH = 4000
 LIST_SEPARATOR = re.compile(r"[;|\n]")
 # Not inside parentheses, and not before a degree: "Ada Obi, MD (Clinic, Leeds)" is one person.

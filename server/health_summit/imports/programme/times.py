@@ -98,10 +98,14 @@ def parse_dates(text: str, event: Event) -> frozenset[date]:
     default = datetime.combine(event.first_day, time.min)
     # dateutil would read "15.5." as one decimal number.
     text = text.replace(".", "/").rstrip("/")
-    return frozenset(
-        date_parser.parse(text, default=default, dayfirst=is_day_first, ignoretz=True).date()
-        for is_day_first in ([False] if YEAR_FIRST.match(text) else [False, True])
-    )
+    dates = set()
+    for is_day_first in [False] if YEAR_FIRST.match(text) else [False, True]:
+        with suppress(ValueError):
+            reading = date_parser.parse(text, default=default, dayfirst=is_day_first, ignoretz=True)
+            dates.add(reading.date())
+    if not dates:
+        raise ValueError(f"text={text!r} is not a date.")
+    return frozenset(dates)
 
 
 def parse_clock_time(text: str) -> TimeCell:

@@ -20,7 +20,7 @@ const TIP_ICONS = {
   repeat: 'sync-outline',
 };
 
-export function FileStep({ kind, header, error, isBusy, onChooseFile }) {
+export function FileStep({ kind, header, error, isUploading, onChooseFile }) {
   const { t } = useTranslation();
   return (
     <ScrollScreen
@@ -30,7 +30,7 @@ export function FileStep({ kind, header, error, isBusy, onChooseFile }) {
         <Button
           icon="folder-open-outline"
           label={t('imports.chooseFile')}
-          isBusy={isBusy}
+          isBusy={isUploading}
           onPress={onChooseFile}
         />
       }

@@ -27,7 +27,7 @@ export function PreviewRow({ job, action, row }) {
   const { t } = useTranslation();
   const event = useEvent();
   const { kind } = job;
-  const { cells, line } = row;
+  const { cells, previousCells, line } = row;
 
   function formatValue(field, value) {
     if (!value) {
@@ -58,12 +58,19 @@ export function PreviewRow({ job, action, row }) {
           ),
           cells.speakers,
         ];
-  const changes = Object.entries(row.previousCells).map(([field, value]) =>
-    t(value ? 'imports.previousValue' : 'imports.previouslyEmpty', {
-      field: getFieldLabel(kind, field),
-      value: formatValue(field, value),
-    }),
-  );
+  const changes = job.preview.matches
+    .filter(({ field }) => field in previousCells)
+    .map(({ field }) =>
+      t(
+        previousCells[field]
+          ? 'imports.previousValue'
+          : 'imports.previouslyEmpty',
+        {
+          field: getFieldLabel(kind, field),
+          value: formatValue(field, previousCells[field]),
+        },
+      ),
+    );
 
   return (
     <Card accessible>

@@ -23,6 +23,7 @@ export function PreviewStep({
   job,
   fileName,
   isRefreshing,
+  isUploading,
   onChooseFile,
 }) {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function PreviewStep({
     <Screen
       header={header}
       offlineMessage={t('common.offline')}
-      footer={<ConfirmButton job={job} isRefreshing={isRefreshing} />}
+      footer={<ConfirmButton job={job} isStale={isRefreshing || isUploading} />}
     >
       <CardList
         data={isRefreshing ? [] : rowsQuery.data}
@@ -57,6 +58,7 @@ export function PreviewStep({
               job={job}
               fileName={fileName}
               isRefreshing={isRefreshing}
+              isUploading={isUploading}
               onChooseFile={onChooseFile}
             />
             <ChipGroup role="radiogroup">
@@ -93,7 +95,7 @@ export function PreviewStep({
   );
 }
 
-function ConfirmButton({ job, isRefreshing }) {
+function ConfirmButton({ job, isStale }) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
   const confirmation = useConfirmImport(job.id);
@@ -124,7 +126,7 @@ function ConfirmButton({ job, isRefreshing }) {
             })
           : t('imports.nothingToImport')
       }
-      disabled={count === 0 || isRefreshing}
+      disabled={count === 0 || isStale}
       isBusy={confirmation.isPending}
       onPress={confirmImport}
     />

@@ -13,7 +13,13 @@ import { getFieldLabel, getNoteText } from '../wording';
 import { ColumnMatches } from './ColumnMatches';
 
 /** The file, its column matches, and the remarks that concern it as a whole. */
-export function PreviewSummary({ job, fileName, isRefreshing, onChooseFile }) {
+export function PreviewSummary({
+  job,
+  fileName,
+  isRefreshing,
+  isUploading,
+  onChooseFile,
+}) {
   const { t } = useTranslation();
   const { kind, preview } = job;
   const hasMissingFields = preview.missingFields.length > 0;
@@ -50,6 +56,7 @@ export function PreviewSummary({ job, fileName, isRefreshing, onChooseFile }) {
             <LinkButton
               label={t('imports.replace')}
               aria-label={t('imports.replaceFile')}
+              isBusy={isUploading}
               onPress={onChooseFile}
             />
           }
