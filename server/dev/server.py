@@ -1,5 +1,6 @@
 """Runs the WSGI server, the Celery worker and beat as greenlets of one process."""
 
+import logging
 import signal
 
 import gevent
@@ -13,6 +14,7 @@ from health_summit.extensions import celery
 
 def serve_forever(app: Flask, host: str, port: int) -> None:
     """Serve `app` on `host`:`port` until SIGINT or SIGTERM."""
+    logging.basicConfig(level=logging.WARNING)
     worker = celery.WorkController(pool_cls="gevent", concurrency=4)
     beat = Service(celery, scheduler_cls=Scheduler)
     server = WSGIServer((host, port), app, log=None)

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { FeedbackHost } from './FeedbackHost';
@@ -19,6 +20,7 @@ const SLIDE_DISTANCE = 120;
 export function BottomSheet({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrollProps = useScrollToFocusedInput();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.value }],
@@ -51,6 +53,7 @@ export function BottomSheet({ title, footer, onClose, children }) {
         >
           <View style={styles.handle} />
           <ScrollView
+            {...scrollProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.section}
           >
