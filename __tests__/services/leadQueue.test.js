@@ -28,7 +28,9 @@ async function loadOperations(userId = 'jonas') {
 function failFirstCode(status, code) {
   return installFakeApi({
     [SCAN_OPERATION]: ({ body }) =>
-      body.code === 'FIRST' ? createErrorResponse(status, code) : ACKNOWLEDGEMENT,
+      body.code === 'FIRST'
+        ? createErrorResponse(status, code)
+        : ACKNOWLEDGEMENT,
   });
 }
 
@@ -73,21 +75,30 @@ test('a sync stops when another user signs in', async () => {
   await queue.syncOperations();
 
   expect(requests).toHaveLength(1);
-  expect(await loadOperations()).toMatchObject([{ target: { code: 'SECOND' } }]);
+  expect(await loadOperations()).toMatchObject([
+    { target: { code: 'SECOND' } },
+  ]);
 });
 
-test.each([401, 429, 503])('status %i leaves the queue unchanged', async status => {
-  const expected = await loadOperations();
-  failFirstCode(status, 'any');
+test.each([401, 429, 503])(
+  'status %i leaves the queue unchanged',
+  async status => {
+    const expected = await loadOperations();
+    failFirstCode(status, 'any');
 
-  await queue.syncOperations();
+    await queue.syncOperations();
 
-  expect(await loadOperations()).toEqual(expected);
-});
+    expect(await loadOperations()).toEqual(expected);
+  },
+);
 
 test('a captive portal’s page acknowledges nothing', async () => {
   const expected = await loadOperations();
-  httpClient.defaults.adapter = async () => ({ status: 200, data: '<html>', headers: {} });
+  httpClient.defaults.adapter = async () => ({
+    status: 200,
+    data: '<html>',
+    headers: {},
+  });
 
   await queue.syncOperations();
 
@@ -120,14 +131,20 @@ test('a corrected operation is sent with its original time and note', async () =
   await queue.correctTarget('FIRST', { code: 'THIRD', source: 'manual' });
   await queue.syncOperations();
 
-  expect(requests.at(-1).body).toMatchObject({ code: 'THIRD', capturedAt: NOW, note: 'Quote' });
+  expect(requests.at(-1).body).toMatchObject({
+    code: 'THIRD',
+    capturedAt: NOW,
+    note: 'Quote',
+  });
 });
 
 test('a failed read does not overwrite the stored operations', async () => {
   const expected = await loadOperations();
   jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
 
-  await expect(queue.addOperation(createTarget('THIRD'))).rejects.toThrow('I/O error');
+  await expect(queue.addOperation(createTarget('THIRD'))).rejects.toThrow(
+    'I/O error',
+  );
 
   expect(await loadOperations()).toEqual(expected);
 });

@@ -1,4 +1,8 @@
-import { buildLeadEntries, filterLeadEntries, upsertLead } from '../../src/utils/leadEntries';
+import {
+  buildLeadEntries,
+  filterLeadEntries,
+  upsertLead,
+} from '../../src/utils/leadEntries';
 import { createSample } from '../support/samples';
 
 const getTime = hour => `2027-05-14T${hour}:00:00+00:00`;
@@ -20,16 +24,26 @@ const priya = createSample('Lead', {
 test('a queued edit shows on its lead', () => {
   const changes = { rating: null, addedTags: ['Quote'], removedTags: ['Demo'] };
 
-  const entries = buildLeadEntries([maya], [{ target: { leadId: 'maya' }, changes }]);
+  const entries = buildLeadEntries(
+    [maya],
+    [{ target: { leadId: 'maya' }, changes }],
+  );
 
-  expect(entries).toEqual([{ ...maya, rating: null, tags: ['Pilot', 'Quote'], isUnsynced: true }]);
+  expect(entries).toEqual([
+    { ...maya, rating: null, tags: ['Pilot', 'Quote'], isUnsynced: true },
+  ]);
 });
 
 test('operations on one badge form one local entry', () => {
   const target = { code: 'K7M4QX9TRD' };
-  const operations = [{ note: 'Quote' }, {}].map(changes => ({ target, changes }));
+  const operations = [{ note: 'Quote' }, {}].map(changes => ({
+    target,
+    changes,
+  }));
 
-  expect(buildLeadEntries([], operations)).toMatchObject([{ name: 'Badge K7M4Q X9TRD', note: 'Quote' }]);
+  expect(buildLeadEntries([], operations)).toMatchObject([
+    { name: 'Badge K7M4Q X9TRD', note: 'Quote' },
+  ]);
 });
 
 test('an edit of a deleted lead becomes a local entry with its note', () => {
@@ -40,7 +54,12 @@ test('an edit of a deleted lead becomes a local entry with its note', () => {
   };
 
   expect(buildLeadEntries([], [operation])).toMatchObject([
-    { isLocal: true, name: 'Maya Lind', note: 'Quote', rejectionCode: 'lead_not_found' },
+    {
+      isLocal: true,
+      name: 'Maya Lind',
+      note: 'Quote',
+      rejectionCode: 'lead_not_found',
+    },
   ]);
 });
 

@@ -8,9 +8,16 @@ import { expect, LOGINS, test } from '../support/fixtures.mjs';
 
 // The app's modules import without file extensions, which only `require` resolves.
 const require = createRequire(import.meta.url);
-const { httpClient, setApiUrl, setCredentials } = require('../../src/services/apiClient');
+const {
+  httpClient,
+  setApiUrl,
+  setCredentials,
+} = require('../../src/services/apiClient');
 const { createLeadQueue } = require('../../src/services/leadQueue');
-const { buildLeadEntries, getEntryTarget } = require('../../src/utils/leadEntries');
+const {
+  buildLeadEntries,
+  getEntryTarget,
+} = require('../../src/utils/leadEntries');
 
 const RUN_COUNT = 25;
 const PERSON_COUNT = 2;
@@ -38,14 +45,18 @@ class QueueClient {
   }
 
   restart() {
-    this.queue = createLeadQueue({ storage: this.storage, userId: this.account.user.id });
+    this.queue = createLeadQueue({
+      storage: this.storage,
+      userId: this.account.user.id,
+    });
     return this.queue.load();
   }
 
   findEntry(person) {
     const operations = this.queue.operationsStore.getValue();
     return buildLeadEntries(this.leads, operations).find(
-      entry => entry.userId === person.id || entry.target?.code === person.badgeCode,
+      entry =>
+        entry.userId === person.id || entry.target?.code === person.badgeCode,
     );
   }
 
@@ -62,7 +73,9 @@ class QueueClient {
   /** The server applies the next operation, and its response never arrives. */
   async loseResponse() {
     const { response } = httpClient.interceptors;
-    const interceptorId = response.use(() => Promise.reject(new Error('Connection reset.')));
+    const interceptorId = response.use(() =>
+      Promise.reject(new Error('Connection reset.')),
+    );
     await this.uploadOperations();
     response.eject(interceptorId);
   }
@@ -75,7 +88,9 @@ async function runSteps(steps, phones, people) {
     const phone = phones[step.phoneIndex];
     const person = people[step.personIndex];
     const { times, notes } = inputs[step.personIndex];
-    const note = step.noteLength ? `[${index}]`.padEnd(step.noteLength, '.') : '';
+    const note = step.noteLength
+      ? `[${index}]`.padEnd(step.noteLength, '.')
+      : '';
 
     if (step.action === 'scan') {
       const time = FIRST_SCAN_TIME + step.minute * 60000;
@@ -90,7 +105,10 @@ async function runSteps(steps, phones, people) {
       notes.push(note);
     } else if (step.action === 'edit') {
       const entry = phone.findEntry(person);
-      const changes = entry && { baseNote: entry.note, note: `${entry.note} ${note}` };
+      const changes = entry && {
+        baseNote: entry.note,
+        note: `${entry.note} ${note}`,
+      };
       if (changes?.note.length <= 2000) {
         await phone.queue.addOperation(getEntryTarget(entry), changes);
         notes.push(note);
@@ -102,16 +120,25 @@ async function runSteps(steps, phones, people) {
   return inputs;
 }
 
-test('any interleaving ends with one lead per person, the earliest time and every note', async ({ server }) => {
+test('any interleaving ends with one lead per person, the earliest time and every note', async ({
+  server,
+}) => {
   test.slow();
   setApiUrl(server.url);
-  const accounts = await Promise.all([LOGINS.exhibitor, LOGINS.secondExhibitor].map(email => server.signIn(email)));
+  const accounts = await Promise.all(
+    [LOGINS.exhibitor, LOGINS.secondExhibitor].map(email =>
+      server.signIn(email),
+    ),
+  );
   const demoLeads = await accounts[0].call('GET /leads');
   const uncapturedPeople = (await server.call('GET /dev/users')).filter(
     user => !demoLeads.some(lead => lead.userId === user.id),
   );
 
-  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 12, maxLength: 30 });
+  const stepsArbitrary = fc.array(stepArbitrary, {
+    minLength: 12,
+    maxLength: 30,
+  });
   const property = fc.asyncProperty(stepsArbitrary, async steps => {
     const people = uncapturedPeople.splice(0, PERSON_COUNT);
     const phones = accounts.map(account => new QueueClient(account));
@@ -124,14 +151,24 @@ test('any interleaving ends with one lead per person, the earliest time and ever
     }
 
     for (const [index, { times, notes }] of inputs.entries()) {
-      const leads = phones.at(-1).leads.filter(lead => lead.userId === people[index].id);
-      const text = leads.flatMap(lead => [lead.note, ...lead.overflowNotes]).join('\n');
+      const leads = phones
+        .at(-1)
+        .leads.filter(lead => lead.userId === people[index].id);
+      const text = leads
+        .flatMap(lead => [lead.note, ...lead.overflowNotes])
+        .join('\n');
       const expectedTimes = times.length ? [Math.min(...times)] : [];
-      expect(leads.map(lead => Date.parse(lead.capturedAt))).toEqual(expectedTimes);
+      expect(leads.map(lead => Date.parse(lead.capturedAt))).toEqual(
+        expectedTimes,
+      );
       expect(notes.filter(note => !text.includes(note))).toEqual([]);
     }
   });
 
   // Shrinking would use up the demo's participants.
-  await fc.assert(property, { seed: 2027, numRuns: RUN_COUNT, endOnFailure: true });
+  await fc.assert(property, {
+    seed: 2027,
+    numRuns: RUN_COUNT,
+    endOnFailure: true,
+  });
 });

@@ -1,3 +1,4 @@
+import { createClientId } from '../utils/createClientId';
 import { createStore } from '../utils/createStore';
 import { getTargetKey } from '../utils/leadEntries';
 import { getAuthenticatedUserId } from './apiClient';
@@ -14,10 +15,6 @@ import { editLead, recordScan } from './leadsApi';
  * @typedef {object} Target Either a badge (`code`, `source`, `exhibitorId`) or a known lead (`leadId`, `name`).
  * @property {string} capturedAt
  */
-
-function createOperationId() {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-}
 
 function sendOperation({ id, target, changes }) {
   const body = { operationId: id, ...changes };
@@ -105,7 +102,7 @@ export function createLeadQueue({ storage, userId }) {
     addOperation: (target, changes = {}) =>
       updateOperations(operations => [
         ...operations,
-        { id: createOperationId(), target, changes },
+        { id: createClientId(), target, changes },
       ]),
 
     /** Redirects the operations under `targetKey` to `badge`, keeping their times and changes. */
@@ -114,7 +111,7 @@ export function createLeadQueue({ storage, userId }) {
         operations.map(operation =>
           getTargetKey(operation.target) === targetKey
             ? {
-                id: createOperationId(),
+                id: createClientId(),
                 target: { ...badge, capturedAt: operation.target.capturedAt },
                 changes: operation.changes,
               }

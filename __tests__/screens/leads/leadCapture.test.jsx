@@ -7,9 +7,16 @@ import { advanceTime, openScreen, renderApp } from '../../support/renderApp';
 import { createSample, SAMPLE_ID } from '../../support/samples';
 
 const CODE = 'K7M4QX9TRD';
-const lead = createSample('Lead', { name: 'Priya Nair', note: '', overflowNotes: [] });
+const lead = createSample('Lead', {
+  name: 'Priya Nair',
+  note: '',
+  overflowNotes: [],
+});
 
-async function renderStaffScreen(routeName, { responses, params, ...options } = {}) {
+async function renderStaffScreen(
+  routeName,
+  { responses, params, ...options } = {},
+) {
   const app = await renderApp({
     user: { role: 'exhibitor', exhibitorId: SAMPLE_ID },
     responses: {
@@ -21,7 +28,9 @@ async function renderStaffScreen(routeName, { responses, params, ...options } = 
   });
   await openScreen(routeName, params);
   const listBodies = operation =>
-    app.requests.filter(request => request.operation === operation).map(({ body }) => body);
+    app.requests
+      .filter(request => request.operation === operation)
+      .map(({ body }) => body);
   return {
     ...app,
     listScans: () => listBodies('POST /leads/scans'),
@@ -83,7 +92,9 @@ test('a scan that cannot be stored is reported as not saved', async () => {
   const { adapters } = await renderStaffScreen('LeadScanner');
   const { setItem } = adapters.storage;
   adapters.storage.setItem = (key, value) =>
-    key.startsWith('leadQueue') ? Promise.reject(new Error('Disk full')) : setItem(key, value);
+    key.startsWith('leadQueue')
+      ? Promise.reject(new Error('Disk full'))
+      : setItem(key, value);
 
   await scanCode();
 
@@ -139,7 +150,9 @@ test('a note typed before the lead arrives does not replace its note', async () 
 
 test('a list response that predates a scan does not drop the lead', async () => {
   const response = createDeferredResponse();
-  await renderStaffScreen('LeadScanner', { responses: { 'GET /leads': response.respond } });
+  await renderStaffScreen('LeadScanner', {
+    responses: { 'GET /leads': response.respond },
+  });
   await scanCode();
   await pressButton('Save lead');
 
@@ -150,7 +163,9 @@ test('a list response that predates a scan does not drop the lead', async () => 
 });
 
 test('a failed upload is retried with the same operation id', async () => {
-  const responses = { 'POST /leads/scans': createErrorResponse(503, 'service_unavailable') };
+  const responses = {
+    'POST /leads/scans': createErrorResponse(503, 'service_unavailable'),
+  };
   const { listScans } = await renderStaffScreen('LeadScanner', { responses });
   await scanCode();
 
@@ -161,18 +176,29 @@ test('a failed upload is retried with the same operation id', async () => {
 });
 
 test('an unsynced scan stays in storage when the token is revoked', async () => {
-  const responses = { 'POST /leads/scans': createErrorResponse(401, 'invalid_token') };
-  const { adapters, account } = await renderStaffScreen('LeadScanner', { responses });
+  const responses = {
+    'POST /leads/scans': createErrorResponse(401, 'invalid_token'),
+  };
+  const { adapters, account } = await renderStaffScreen('LeadScanner', {
+    responses,
+  });
 
   await scanCode();
 
   expect(adapters.tokenStore.clear).toHaveBeenCalled();
-  expect(adapters.storage.entries.get(`leadQueue:${account.id}`)).toContain(CODE);
+  expect(adapters.storage.entries.get(`leadQueue:${account.id}`)).toContain(
+    CODE,
+  );
 });
 
 test('without camera permission a typed code is captured', async () => {
-  const permissions = { ...createFakeAdapters().permissions, request: async () => 'denied' };
-  const { listScans } = await renderStaffScreen('LeadScanner', { adapters: { permissions } });
+  const permissions = {
+    ...createFakeAdapters().permissions,
+    request: async () => 'denied',
+  };
+  const { listScans } = await renderStaffScreen('LeadScanner', {
+    adapters: { permissions },
+  });
 
   fireEvent.changeText(screen.getByLabelText('Badge code'), 'k7m4q x9trd');
   await pressButton('Add lead');
@@ -184,7 +210,8 @@ test('without camera permission a typed code is captured', async () => {
 test('the camera resumes after returning from another screen', async () => {
   await renderStaffScreen('LeadScanner');
   const isCameraActive = () =>
-    screen.getByTestId('scanner', { includeHiddenElements: true }).props.isActive;
+    screen.getByTestId('scanner', { includeHiddenElements: true }).props
+      .isActive;
   await openScreen('Reports');
   expect(isCameraActive()).toBe(false);
 
@@ -194,7 +221,10 @@ test('the camera resumes after returning from another screen', async () => {
 });
 
 describe('lead detail', () => {
-  const options = { params: { leadId: lead.id }, responses: { 'GET /leads': [lead] } };
+  const options = {
+    params: { leadId: lead.id },
+    responses: { 'GET /leads': [lead] },
+  };
 
   test('a typed note stays when a colleague deletes the lead', async () => {
     const { socket } = await renderStaffScreen('LeadDetail', options);

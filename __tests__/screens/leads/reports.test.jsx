@@ -10,7 +10,9 @@ async function renderReports(respondWithExport = () => ({ content: 'Text' })) {
   });
   await openScreen('Reports');
   const countExports = () =>
-    app.requests.filter(({ operation }) => operation === 'POST /reports/exports').length;
+    app.requests.filter(
+      ({ operation }) => operation === 'POST /reports/exports',
+    ).length;
   return { ...app, countExports };
 }
 
@@ -21,13 +23,18 @@ async function startExport(name) {
 
 test('progress shows until the export has been built', async () => {
   const contents = [null, 'Name'];
-  const { adapters } = await renderReports(() => ({ content: contents.shift() }));
+  const { adapters } = await renderReports(() => ({
+    content: contents.shift(),
+  }));
 
   await startExport('Export CSV');
   expect(screen.getByText('Collecting your leads…')).toBeOnTheScreen();
   await advanceTime(500);
 
-  expect(adapters.files.writeText).toHaveBeenCalledWith('leads-2027-05-14-1042.csv', 'Name');
+  expect(adapters.files.writeText).toHaveBeenCalledWith(
+    'leads-2027-05-14-1042.csv',
+    'Name',
+  );
 });
 
 test('one export serves both formats', async () => {

@@ -77,17 +77,30 @@ export function LeadSheet({ initialTarget, isLiveScan, onSaved, onClose }) {
       {isRejected ? (
         <Button
           variant="secondary"
-          label={isDisposable ? t('leads.sheet.scanAgain') : t('leads.sheet.keep')}
+          label={
+            isDisposable ? t('leads.sheet.scanAgain') : t('leads.sheet.keep')
+          }
           onPress={closeSheet}
         />
       ) : (
-        <Button label={t('leads.sheet.save')} onPress={() => saveAndLeave(onSaved)} />
+        <Button
+          label={t('leads.sheet.save')}
+          onPress={() => saveAndLeave(onSaved)}
+        />
       )}
       {isLiveScan && !isRejected && (
-        <Button variant="text" label={t('leads.sheet.saveAndScan')} onPress={closeSheet} />
+        <Button
+          variant="text"
+          label={t('leads.sheet.saveAndScan')}
+          onPress={closeSheet}
+        />
       )}
       {canDiscard && (
-        <Button variant="dangerText" label={t('leads.sheet.discard')} onPress={discardEntry} />
+        <Button
+          variant="dangerText"
+          label={t('leads.sheet.discard')}
+          onPress={discardEntry}
+        />
       )}
     </Column>
   );
