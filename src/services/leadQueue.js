@@ -1,6 +1,6 @@
-import { createClientId } from '../utils/createClientId';
 import { createStore } from '../utils/createStore';
 import { getTargetKey } from '../utils/leadEntries';
+import { createUuid } from '../utils/uuid';
 import { getAuthenticatedUserId } from './apiClient';
 import { isRejection } from './apiError';
 import { editLead, recordScan } from './leadsApi';
@@ -102,7 +102,7 @@ export function createLeadQueue({ storage, userId }) {
     addOperation: (target, changes = {}) =>
       updateOperations(operations => [
         ...operations,
-        { id: createClientId(), target, changes },
+        { id: createUuid(), target, changes },
       ]),
 
     /** Redirects the operations under `targetKey` to `badge`, keeping their times and changes. */
@@ -111,7 +111,7 @@ export function createLeadQueue({ storage, userId }) {
         operations.map(operation =>
           getTargetKey(operation.target) === targetKey
             ? {
-                id: createClientId(),
+                id: createUuid(),
                 target: { ...badge, capturedAt: operation.target.capturedAt },
                 changes: operation.changes,
               }
