@@ -2,15 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from health_summit.core.clock import get_now
 from health_summit.core.jobs import enqueue_after_commit
 from health_summit.errors import ConflictError, InvalidInputError, NotFoundError
 from health_summit.extensions import db
 from health_summit.imports.models import ImportJob, ImportKind, ImportStatus
+from health_summit.imports.retention import delete_jobs
 from health_summit.imports.service import COLUMN_SPECS
-from health_summit.imports.tasks import PENDING_STATUSES, process_import_job
+from health_summit.imports.tasks import process_import_job
 
 
 def create_job(kind: ImportKind, content: bytes) -> ImportJob:
@@ -51,10 +52,8 @@ def confirm_job(job_id: UUID) -> ImportJob:
 
 
 def discard_job(job_id: UUID) -> None:
-    """Delete the job with its file. One that the worker holds is left to expire."""
-    db.session.execute(
-        delete(ImportJob).where(ImportJob.id == job_id, ImportJob.status.not_in(PENDING_STATUSES))
-    )
+    """Delete the job with its file, unless it is confirmed and still has to run."""
+    delete_jobs((ImportJob.id == job_id) & (ImportJob.status != ImportStatus.IMPORTING))
 
 
 def lock_ready_job(job_id: UUID) -> ImportJob:

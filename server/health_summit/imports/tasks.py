@@ -1,13 +1,10 @@
 """Parses and writes imports in the worker, so that no request waits for them."""
 
-from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import delete, select
 
-from health_summit.core.clock import get_now
 from health_summit.core.transaction import roll_back_transaction
 from health_summit.errors import ApiError
 from health_summit.extensions import celery, db
@@ -16,8 +13,6 @@ from health_summit.imports.previews import delete_pages, store_preview
 from health_summit.imports.report import Note, NoteCode, count_actions
 from health_summit.imports.service import plan_import, read_file
 
-JOB_LIFETIME = timedelta(hours=1)
-EXPIRY_INTERVAL_SECONDS = 300
 PENDING_STATUSES = (ImportStatus.READING, ImportStatus.IMPORTING)
 
 
@@ -65,16 +60,3 @@ def finish_job(job: ImportJob, status: ImportStatus) -> None:
     job.content = None
     job.preview = None
     delete_pages(job)
-
-
-@celery.task
-def delete_expired_import_jobs() -> None:
-    expired_ids = (
-        select(ImportJob.id)
-        .where(ImportJob.updated_at <= get_now() - JOB_LIFETIME)
-        .with_for_update(skip_locked=True)
-    )
-    db.session.execute(delete(ImportJob).where(ImportJob.id.in_(expired_ids)))
-
-
-celery.add_periodic_task(EXPIRY_INTERVAL_SECONDS, delete_expired_import_jobs.s())

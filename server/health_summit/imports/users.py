@@ -48,7 +48,9 @@ def list_users() -> list[UserValues]:
 
 def insert_users(users: Sequence[UserValues]) -> None:
     """Insert `users` in one statement. An address that was registered meanwhile is left alone."""
-    source = build_source(users)
+    source = build_source(
+        [user._asdict() | {"badge_code": generate_badge_code()} for user in users]
+    )
     names = ["id", "email", *PROFILE_FIELDS, "role", "badge_code"]
     db.session.execute(
         insert(User)
@@ -59,7 +61,7 @@ def insert_users(users: Sequence[UserValues]) -> None:
 
 def update_users(users: Sequence[UserValues]) -> None:
     """Update `users` in one statement, whose conditions also hold against concurrent edits."""
-    source = build_source(users)
+    source = build_source([user._asdict() for user in users])
 
     def replace_if(condition: ColumnElement[bool], name: str) -> ColumnElement[object]:
         return case((condition, source.c[name]), else_=getattr(User, name))
@@ -76,9 +78,8 @@ def update_users(users: Sequence[UserValues]) -> None:
     )
 
 
-def build_source(users: Sequence[UserValues]) -> TableValuedAlias:
-    """Return `users`, each with a new badge code, as a table that is sent as one parameter."""
-    records = [user._asdict() | {"badge_code": generate_badge_code()} for user in users]
+def build_source(records: Sequence[dict[str, object]]) -> TableValuedAlias:
+    """Return `records` of user columns as a table that is sent as one parameter."""
     parameter = text("CAST(:records AS json)").bindparams(records=json.dumps(records, default=str))
     text_columns = (column(name, Text) for name in ("email", *PROFILE_FIELDS, "role", "badge_code"))
     return (

@@ -136,6 +136,15 @@ def test_the_row_limit_excludes_the_header():
     assert len(read_file(ImportKind.PARTICIPANTS, content, {}).table.rows) == MAX_ROW_COUNT
 
 
+def test_an_overlong_sheet_is_refused_before_it_is_parsed():
+    stream = BytesIO()
+    with ZipFile(stream, "w") as archive:
+        xml_rows = "<row><c><v>1</v></c></row>" * (MAX_ROW_COUNT + 2)
+        archive.writestr("xl/worksheets/sheet1.xml", xml_rows)
+
+    assert get_refusal(stream.getvalue())["code"] == "import_too_many_rows"
+
+
 def test_a_workbook_that_expands_past_the_limit_is_refused():
     stream = BytesIO(build_workbook(People=CLEAN_ROWS))
     with ZipFile(stream, "a", ZIP_DEFLATED, compresslevel=1) as archive:

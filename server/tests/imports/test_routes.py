@@ -4,10 +4,11 @@ import pytest
 from sqlalchemy import select
 
 from health_summit.accounts.models import User
+from health_summit.accounts.signals import user_deleting
 from health_summit.core.uploads import MAX_UPLOAD_BYTES
 from health_summit.extensions import db
 from health_summit.imports.models import ImportJob, ImportPage
-from health_summit.imports.tasks import delete_expired_import_jobs
+from health_summit.imports.retention import delete_expired_import_jobs
 from health_summit.programme.models import Session
 from tests.imports.support import get_user_by_email
 from tests.support.clients import get_error
@@ -122,6 +123,14 @@ def test_the_file_and_its_preview_are_erased_by_the_import(organizer_client):
 
 def test_a_discarded_import_is_deleted(organizer_client):
     organizer_client.delete(start_import(organizer_client, PARTICIPANTS))
+
+    assert count_rows(ImportJob) == count_rows(ImportPage) == 0
+
+
+def test_an_account_deletion_deletes_unfinished_imports(organizer_client, user):
+    start_import(organizer_client, f"Name,Email\n{user.name},{user.email}")
+
+    user_deleting.send(user)
 
     assert count_rows(ImportJob) == count_rows(ImportPage) == 0
 

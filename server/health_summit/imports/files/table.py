@@ -64,10 +64,14 @@ def split_header(rows: Iterator[Row], spec: ColumnSpec) -> tuple[list[str], Iter
 def collect_rows(rows: Iterable[Row]) -> list[Row]:
     """Return `rows` as a list. Reading stops at the first row past `MAX_ROW_COUNT`."""
     collected_rows = list(islice(rows, MAX_ROW_COUNT + 1))
-    if len(collected_rows) > MAX_ROW_COUNT:
-        raise ImportRefusedError(
-            "import_too_many_rows", f"The file has more than {MAX_ROW_COUNT} rows."
-        )
+    require_bounded_row_count(len(collected_rows))
     if not collected_rows:
         raise ImportRefusedError("import_empty", "The file is empty: it has no data rows.")
     return collected_rows
+
+
+def require_bounded_row_count(row_count: int) -> None:
+    if row_count > MAX_ROW_COUNT:
+        raise ImportRefusedError(
+            "import_too_many_rows", f"The file has more than {MAX_ROW_COUNT} rows."
+        )

@@ -15,6 +15,7 @@ from health_summit.imports.files.table import (
     Row,
     Table,
     collect_rows,
+    require_bounded_row_count,
     score_header,
     split_header,
 )
@@ -23,13 +24,16 @@ from health_summit.imports.report import ImportRefusedError, Note, NoteCode
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_EXPANDED_BYTES = 100 * 1024 * 1024
+HEADER_ROW_COUNT = 1
 LAST_EXCEL_ROW = 1_048_576
 
 
 def read_xlsx(content: bytes, spec: ColumnSpec) -> Table:
     """Read the visible sheet that has the most headers of `spec`."""
     try:
-        require_bounded_size(content)
+        with ZipFile(BytesIO(content)) as archive:
+            require_bounded_size(archive)
+            require_bounded_sheets(archive)
         with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
             sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
             return read_best_sheet(cast(list[Worksheet], sheets), spec)
@@ -40,15 +44,23 @@ def read_xlsx(content: bytes, spec: ColumnSpec) -> Table:
         raise build_unreadable_error() from error
 
 
-def require_bounded_size(content: bytes) -> None:
+def require_bounded_size(archive: ZipFile) -> None:
     # `zipfile` never reads past a member's declared size, so the sum is a true bound.
-    with ZipFile(BytesIO(content)) as archive:
-        expanded_size = sum(member.file_size for member in archive.infolist())
+    expanded_size = sum(member.file_size for member in archive.infolist())
     if expanded_size > MAX_EXPANDED_BYTES:
         raise ImportRefusedError(
             "import_workbook_too_large",
             f"The workbook expands to {expanded_size} bytes; the limit is {MAX_EXPANDED_BYTES}.",
         )
+
+
+def require_bounded_sheets(archive: ZipFile) -> None:
+    """Refuse an overlong sheet from its raw XML, which openpyxl would take seconds to parse."""
+    for name in archive.namelist():
+        if name.startswith("xl/worksheets/"):
+            xml_rows = archive.read(name).split(b"</row>", LAST_EXCEL_ROW)
+            row_count = sum(b"</v>" in row or b"</is>" in row for row in xml_rows)
+            require_bounded_row_count(row_count - HEADER_ROW_COUNT)
 
 
 def read_best_sheet(sheets: Sequence[Worksheet], spec: ColumnSpec) -> Table:
