@@ -5,6 +5,8 @@ import { normalizeText } from './text';
 const WORD_SEPARATOR = /[\s,.·&()/'’-]+/;
 const MIN_FUZZY_WORD_LENGTH = 4;
 const MAX_CORRECTION_COUNT = 12;
+// One wrong letter in four.
+const CLOSE_SCORE = 0.25;
 // A word with this many literal matches is taken to be spelled correctly.
 const ENOUGH_LITERAL_MATCHES = 10;
 const FUSE_OPTIONS = {
@@ -34,6 +36,14 @@ function indexPeopleByWord(people) {
     }
   }
   return peopleByWord;
+}
+
+/** Returns the Fuse results for `searchWord` that are close, or else the closest ones. */
+function findCorrections(fuse, searchWord) {
+  const results = fuse.search(searchWord, { limit: MAX_CORRECTION_COUNT });
+  return results.filter(
+    ({ score }) => score <= Math.max(CLOSE_SCORE, results[0].score),
+  );
 }
 
 /**
@@ -66,11 +76,9 @@ export function createDirectorySearch(people) {
       searchWord.length >= MIN_FUZZY_WORD_LENGTH &&
       penalties.size < ENOUGH_LITERAL_MATCHES
     ) {
-      fuse
-        .search(searchWord, { limit: MAX_CORRECTION_COUNT })
-        .forEach(({ item, score }) =>
-          addMatches(item, PENALTIES.correction + score),
-        );
+      for (const { item, score } of findCorrections(fuse, searchWord)) {
+        addMatches(item, PENALTIES.correction + score);
+      }
     }
     return penalties;
   }

@@ -1,6 +1,6 @@
 import { hasEnded, hasStarted, toMilliseconds } from './time';
 
-export const MEETING_GROUPS = ['incoming', 'accepted', 'sent', 'past'];
+const MEETING_GROUPS = ['incoming', 'accepted', 'sent', 'past'];
 
 /** Returns the member of `MEETING_GROUPS` that `meeting` belongs to at `now`. */
 export function getMeetingGroup(meeting, now) {

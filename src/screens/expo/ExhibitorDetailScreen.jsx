@@ -69,7 +69,9 @@ function ExhibitorDetail({ exhibitor }) {
               leading={<Avatar person={person} size={40} />}
               label={person.name}
               hint={person.title}
-              onPress={() => navigation.push('Profile', { userId: person.id })}
+              onPress={() =>
+                navigation.navigate('Profile', { userId: person.id })
+              }
             />
           ))}
         </ListGroup>

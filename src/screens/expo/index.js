@@ -1,9 +1,16 @@
+import { useExhibitors } from '../../hooks/useExpo';
 import { EditStandScreen } from './EditStandScreen';
 import { ExhibitorDetailScreen } from './ExhibitorDetailScreen';
 import { ExhibitorEditorScreen } from './ExhibitorEditorScreen';
 import { ExpoScreen } from './ExpoScreen';
 import { HallMapScreen } from './HallMapScreen';
 import { OrganizerExhibitorsScreen } from './OrganizerExhibitorsScreen';
+
+/** Keeps the guide cached, so that it opens offline even if it was never opened online. */
+function ExhibitorSync() {
+  useExhibitors();
+  return null;
+}
 
 export const expoArea = {
   tab: { name: 'Expo', icon: 'storefront', component: ExpoScreen },
@@ -13,4 +20,5 @@ export const expoArea = {
     OrganizerExhibitors: OrganizerExhibitorsScreen,
     ExhibitorEditor: ExhibitorEditorScreen,
   },
+  BackgroundSync: ExhibitorSync,
 };

@@ -10,7 +10,7 @@ ATTENDEE = "Dr Maya Lind"
 # Requester, invitee, day, start, status, place and note.
 MEETINGS = (
     (ATTENDEE, "Dr Tomas Okafor", 1, "09:30", "accepted", "Main entrance", ""),
-    (ATTENDEE, "Elena Rossi", 1, "14:30", "accepted", "Stand B4", "A walk through the test kit."),
+    (ATTENDEE, "Elena Rossi", 1, "15:00", "accepted", "Stand B4", "A walk through the test kit."),
     (
         "Amira Khan",
         ATTENDEE,

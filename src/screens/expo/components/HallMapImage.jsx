@@ -59,7 +59,7 @@ export function HallMapImage({ selectedStand = '', onSelectStand }) {
           style={[
             styles.outline,
             getBoxStyle(selectedBox),
-            { borderColor: accent.color, boxShadow: accent.shadow },
+            { borderColor: accent.color },
           ]}
         />
       )}
@@ -79,5 +79,5 @@ export function HallMapImage({ selectedStand = '', onSelectStand }) {
 const styles = StyleSheet.create({
   map: { width: '100%', aspectRatio: MAP_ASPECT_RATIO },
   stand: { position: 'absolute' },
-  outline: { position: 'absolute', borderWidth: 2.5, borderRadius: 7 },
+  outline: { position: 'absolute', borderWidth: 3, borderRadius: 7 },
 });

@@ -18,11 +18,10 @@ import {
 } from '../../../utils/zoom';
 
 const BUTTON_ZOOM_FACTOR = 1.6;
-const FOCUS_SCALE = 1.6;
 
 /**
  * Fits `children`, which have `aspectRatio`, and lets the user pinch and drag them.
- * It centres `focusPoint` (`{x, y}`, as fractions of their size) whenever that changes.
+ * It pans to `focusPoint` (`{x, y}`, as fractions of their size) whenever that changes.
  * `controls` share a row with the zoom buttons.
  */
 export function ZoomView({ aspectRatio, focusPoint, controls, children }) {
@@ -64,7 +63,7 @@ export function ZoomView({ aspectRatio, focusPoint, controls, children }) {
 
   useEffect(() => {
     if (focusPoint) {
-      const scale = Math.max(transform.value.scale, FOCUS_SCALE);
+      const { scale } = transform.value;
       const x = (0.5 - focusPoint.x) * sizes.content.width * scale;
       const y = (0.5 - focusPoint.y) * sizes.content.height * scale;
       transform.value = withTiming(clampTransform({ scale, x, y }, sizes));

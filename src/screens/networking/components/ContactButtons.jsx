@@ -30,7 +30,8 @@ export function ContactButtons({ person, isCompact }) {
       />
       {pendingRequest ? (
         <Button
-          variant={pendingRequest.isIncoming ? 'primary' : 'neutral'}
+          variant={pendingRequest.isIncoming ? 'primary' : 'secondary'}
+          icon={pendingRequest.isIncoming ? undefined : 'checkmark'}
           label={t(`networking.pendingRequest.${pendingRequest.group}`)}
           isCompact={isCompact}
           style={styles.meetingButton}

@@ -30,7 +30,7 @@ function getDisplayedStatus(meeting, group) {
   );
 }
 
-/** `group` is the meeting's member of `MEETING_GROUPS`, and `plan` the user's day plan. */
+/** `group` comes from `getMeetingGroup`, and `plan` is the user's day plan. */
 export function MeetingCard({ meeting, group, plan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
