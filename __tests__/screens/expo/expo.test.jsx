@@ -28,12 +28,12 @@ async function pressButton(name) {
 
 /** Returns adapters at the venue, whose location permission becomes `answer` when requested. */
 function createLocationAdapters(answer) {
-  let status = 'undetermined';
+  const statuses = { location: 'undetermined' };
   return {
     location: { getPosition: jest.fn(async () => SAMPLE_EVENT) },
     permissions: {
-      check: async name => (name === 'location' ? status : 'granted'),
-      request: jest.fn(async () => (status = answer)),
+      check: async name => statuses[name] ?? 'granted',
+      request: jest.fn(async name => (statuses[name] = answer)),
     },
   };
 }
