@@ -115,10 +115,10 @@ test('organizer', async ({ openPhone }) => {
   await phone.captureScreen('live-organizer-questions');
 
   await phone.openScreen('OrganizerPolls');
-  await phone.getButton('Close poll').waitFor();
+  await phone.getButton(/^Close poll/).waitFor();
   await phone.captureScreen('live-organizer-polls');
 
-  await phone.getButton('Edit').first().click();
+  await phone.pressButton(/^Edit: Which test/);
   await phone.captureScreen('live-poll-editor-frozen');
 
   await phone.pressButton('Back');

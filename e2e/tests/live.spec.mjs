@@ -69,7 +69,7 @@ test('an organizer writes, opens and closes a poll while people vote', async ({
   await organizer.getField('Option 1').fill('Tea');
   await organizer.getField('Option 2').fill('Coffee');
   await organizer.pressButton('Save draft');
-  await organizer.getButton('Open poll').first().click();
+  await organizer.pressButton('Open poll: Tea or coffee?');
   await organizer.confirmDialog('Open poll');
 
   await attendee.pressButton(/Tea or coffee/);
@@ -87,7 +87,7 @@ test('an organizer writes, opens and closes a poll while people vote', async ({
   await expect(attendee.getText('2 votes')).toBeVisible();
   await expect(organizer.getText('2 votes')).toBeVisible();
 
-  await organizer.getButton('Close poll').first().click();
+  await organizer.pressButton('Close poll: Tea or coffee?');
   await organizer.confirmDialog('Close poll');
   await expect(attendee.getText('Closed')).toBeVisible();
 });

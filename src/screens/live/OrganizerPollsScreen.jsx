@@ -70,7 +70,9 @@ function ManagedPoll({ poll, onEdit }) {
   const { data: session } = useSession(poll.sessionId);
   const setStatus = useSetPollStatus(poll.id);
   const nextStatus = NEXT_STATUS[poll.status];
-  const getActionText = name => t(`live.editor.${poll.status}.${name}`);
+  const { question } = poll;
+  const getActionText = name =>
+    t(`live.editor.${poll.status}.${name}`, { question });
 
   async function advanceStatus() {
     const isConfirmed = await requestConfirmation({
@@ -96,6 +98,7 @@ function ManagedPoll({ poll, onEdit }) {
           isCompact
           fills
           label={t('live.editor.edit')}
+          aria-label={t('live.editor.editLabel', { question })}
           onPress={onEdit}
         />
         {Boolean(nextStatus) && (
@@ -103,6 +106,7 @@ function ManagedPoll({ poll, onEdit }) {
             isCompact
             fills
             label={getActionText('action')}
+            aria-label={getActionText('actionLabel')}
             isBusy={setStatus.isPending}
             onPress={advanceStatus}
           />
