@@ -2,6 +2,7 @@ import {
   buildSessionBody,
   findSessionClashes,
   getSessionValues,
+  getShiftedEndTime,
 } from '../../src/utils/sessionForm';
 import { createSample, SAMPLE_EVENT } from '../support/samples';
 
@@ -41,6 +42,12 @@ describe('buildSessionBody', () => {
   test('drops the capacity of anything but a workshop', () => {
     expect(buildBody({ type: 'talk', capacity: '20' }).capacity).toBeNull();
   });
+});
+
+test('a new start time keeps the duration, also past midnight', () => {
+  const values = { startTime: '10:15', endTime: '11:00' };
+
+  expect(getShiftedEndTime(values, '23:30')).toBe('00:15');
 });
 
 describe('findSessionClashes', () => {

@@ -22,6 +22,19 @@ export function getSessionValues(event, session, day = 1) {
   };
 }
 
+/** Returns the end time that keeps the duration in `values` when it starts at `newStartTime`. */
+export function getShiftedEndTime({ startTime, endTime }, newStartTime) {
+  const [start, end, newStart] = [startTime, endTime, newStartTime].map(
+    parseTimeOfDay,
+  );
+  return formatDate(newStart.getTime() + (end - start), 'HH:mm');
+}
+
+/** Returns a date whose time of day in UTC is `localTime` ("HH:mm"). */
+export function parseTimeOfDay(localTime) {
+  return new Date(`2000-01-01T${localTime}:00Z`);
+}
+
 function getProgrammeInstant(event, day, localTime) {
   const eventDate = day === 1 ? event.firstDay : event.secondDay;
   const offsetMs = localTime < DAY_ROLLOVER_TIME ? DAY_MS : 0;

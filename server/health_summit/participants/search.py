@@ -1,5 +1,6 @@
 """Searches and pages the participant list, ignoring case and accents."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -8,6 +9,7 @@ from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
     Text,
+    all_,
     case,
     func,
     literal,
@@ -15,6 +17,7 @@ from sqlalchemy import (
     select,
     tuple_,
 )
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
 from health_summit.accounts.models import Role, User
@@ -50,11 +53,17 @@ NAME_ORDER = (fold_text(User.name), User.id)
 SEARCHED_TEXT = fold_text(func.concat_ws(" ", User.name, User.company, User.email, User.badge_code))
 
 
+def build_substring_pattern(word: str) -> ColumnElement[str]:
+    escaped_word = re.sub(r"[\\%_]", r"\\\g<0>", word)
+    return fold_text(literal(f"%{escaped_word}%", Text))
+
+
 def search_participants(search: str, role: Role | None, cursor: UUID | None) -> ParticipantPage:
     """Return the users after `cursor`, by name, who have `role` and every word of `search`."""
     query = select(User).where(User.deleted_at.is_(None)).order_by(*NAME_ORDER)
-    for word in search.split():
-        query = query.where(func.strpos(SEARCHED_TEXT, fold_text(literal(word, Text))) > 0)
+    if patterns := [build_substring_pattern(word) for word in search.split()]:
+        # LIKE ALL folds each row once, however many words there are.
+        query = query.where(SEARCHED_TEXT.like(all_(array(patterns))))
     if role:
         query = query.where(User.role == role)
     if cursor:

@@ -92,7 +92,7 @@ export function CategoriesScreen() {
                   onPress={() => setEditedCategory(category)}
                 >
                   <AppText variant="cardTitle">{category.name}</AppText>
-                  <Icon name="pencil-outline" size={14} />
+                  <Icon name="create-outline" size={16} />
                 </Touchable>
                 {renderMoveButton(index, 'up', index - 1)}
                 {renderMoveButton(index, 'down', index + 1)}

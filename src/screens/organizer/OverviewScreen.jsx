@@ -11,6 +11,7 @@ import {
   Tag,
 } from '../../components';
 import { useOverview } from '../../hooks/useOrganizer';
+import { isConnectionError } from '../../services/apiError';
 import { tones } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { SetupCard } from './components/SetupCard';
@@ -47,7 +48,7 @@ export function OverviewScreen({ navigation }) {
           />
         ))}
       </Row>
-      {error && !counts && (
+      {error && !isConnectionError(error) && (
         <Notice
           tone={tones.danger}
           message={getErrorMessage(error)}
@@ -78,6 +79,7 @@ export function OverviewScreen({ navigation }) {
         })}
         {renderRow('OrganizerCategories', 'pricetags-outline', {
           value: formatCount('categoryCount'),
+          hint: counts?.categoryCount === 0 && t('organizer.categories.needed'),
         })}
         {renderRow('OrganizerEvent', 'settings-outline')}
       </ListGroup>

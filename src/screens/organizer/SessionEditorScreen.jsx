@@ -8,10 +8,14 @@ import { useConfirmedSave } from '../../hooks/useConfirmedSave';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEvent } from '../../hooks/useEvent';
 import { useDeleteSession, useSaveSession } from '../../hooks/useOrganizer';
-import { useSession } from '../../hooks/useProgramme';
+import { useSession, useSessions } from '../../hooks/useProgramme';
 import { tones } from '../../theme';
 import { pickChangedFields } from '../../utils/pickChangedFields';
-import { buildSessionBody, getSessionValues } from '../../utils/sessionForm';
+import {
+  buildSessionBody,
+  findSessionClashes,
+  getSessionValues,
+} from '../../utils/sessionForm';
 import { EditorScreen } from './components/EditorScreen';
 import { ItemQueryScreen } from './components/ItemQueryScreen';
 import { RosterRow, SessionActions } from './components/SessionActions';
@@ -44,6 +48,7 @@ function SessionEditor({ header, session, day }) {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
   const event = useEvent();
+  const sessions = useSessions().data ?? [];
   const form = useForm({
     defaultValues: getSessionValues(event, session, day),
   });
@@ -63,8 +68,8 @@ function SessionEditor({ header, session, day }) {
     }),
   });
 
-  function leaveWithToast(message) {
-    showToast(message);
+  function leaveWithToast(message, kind) {
+    showToast(message, kind);
     allowLeaving();
     navigation.goBack();
   }
@@ -74,7 +79,13 @@ function SessionEditor({ header, session, day }) {
     const initialBody = session
       ? buildSessionBody(event, form.formState.defaultValues)
       : {};
-    if (await saveSession(pickChangedFields(initialBody, body))) {
+    if (!(await saveSession(pickChangedFields(initialBody, body)))) {
+      return;
+    }
+    // The form's clash notices may be scrolled out of view.
+    if (findSessionClashes(sessions, { ...body, id: session?.id }).length > 0) {
+      leaveWithToast(t('organizer.session.savedWithClash'), 'warning');
+    } else {
       leaveWithToast(t('organizer.session.saved'));
     }
   }

@@ -46,7 +46,7 @@ export function BadgeSheet({ participant, onClose }) {
       )}
       {unprintableNames.length > 0 && (
         <Notice
-          icon="pencil-outline"
+          icon="create-outline"
           message={t('organizer.badges.unprintable', {
             count: unprintableNames.length,
             names: unprintableNames.join(', '),

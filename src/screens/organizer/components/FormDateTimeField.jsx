@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { getNow } from '../../../services/clock';
+import { parseTimeOfDay } from '../../../utils/sessionForm';
 import { formatDate } from '../../../utils/time';
 import { PickerField } from './PickerField';
 
@@ -20,12 +21,19 @@ const MODES = {
     icon: 'time-outline',
     valuePattern: 'HH:mm',
     textPattern: 'HH:mm',
-    parseValue: value => new Date(`2000-01-01T${value}Z`),
+    parseValue: parseTimeOfDay,
   },
 };
 
 /** A required date ("2027-05-14") or time of day ("09:00"). Fields share the width of a `Row`. */
-export function FormDateTimeField({ control, name, label, mode, rules }) {
+export function FormDateTimeField({
+  control,
+  name,
+  label,
+  mode,
+  rules,
+  onPick,
+}) {
   const { t } = useTranslation();
   const { DateTimePicker } = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
@@ -55,7 +63,9 @@ export function FormDateTimeField({ control, name, label, mode, rules }) {
           value={date ?? new Date(getNow())}
           onChange={pickedDate => {
             setIsOpen(false);
-            field.onChange(formatDate(pickedDate, valuePattern));
+            const value = formatDate(pickedDate, valuePattern);
+            onPick?.(value);
+            field.onChange(value);
           }}
           onDismiss={() => setIsOpen(false)}
         />

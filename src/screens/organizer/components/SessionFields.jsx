@@ -16,6 +16,7 @@ import { listDistinct } from '../../../utils/collections';
 import {
   buildSessionBody,
   findSessionClashes,
+  getShiftedEndTime,
 } from '../../../utils/sessionForm';
 import { EVENT_DAYS } from '../../../utils/time';
 import { FormChoiceField } from './FormChoiceField';
@@ -47,9 +48,19 @@ export function SessionFields({ form, sessionId }) {
     maxLength: getRequestLimit('SessionUpdate', name),
   });
 
+  function keepDuration(startTime) {
+    form.setValue('endTime', getShiftedEndTime(values, startTime), {
+      shouldDirty: true,
+    });
+  }
+
   function validateEnd(_endTime, currentValues) {
     const { start, end } = buildSessionBody(event, currentValues);
-    return start < end || t('organizer.session.endBeforeStart');
+    // An imported session may end later in the night than these fields can express.
+    const isUnchanged = ['day', 'startTime', 'endTime'].every(
+      name => currentValues[name] === form.formState.defaultValues[name],
+    );
+    return start < end || isUnchanged || t('organizer.session.endBeforeStart');
   }
 
   const validateCapacity = text =>
@@ -97,6 +108,7 @@ export function SessionFields({ form, sessionId }) {
           {...bindField('startTime')}
           mode="time"
           rules={{ deps: 'endTime' }}
+          onPick={keepDuration}
         />
         <FormDateTimeField
           {...bindField('endTime')}
