@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
 
+import { AccentContext } from '../contexts/AccentContext';
 import { useFeedback, useFeedbackState } from '../contexts/FeedbackContext';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Toast } from './Toast';
@@ -19,7 +20,11 @@ export function FeedbackHost() {
   }
   return (
     <>
-      {dialog && <ConfirmDialog {...dialog} />}
+      {dialog && (
+        <AccentContext value={dialog.accent}>
+          <ConfirmDialog {...dialog} />
+        </AccentContext>
+      )}
       {toast && <Toast toast={toast} onHide={hideToast} />}
     </>
   );

@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 
 import { getErrorMessage } from '../utils/errorMessages';
+import { useAccent } from './AccentContext';
 
 const FeedbackActionsContext = createContext(null);
 const FeedbackStateContext = createContext(null);
@@ -52,7 +53,17 @@ export function FeedbackProvider({ children }) {
  *   which resolves to the user's answer
  */
 export function useFeedback() {
-  return useContext(FeedbackActionsContext);
+  const actions = useContext(FeedbackActionsContext);
+  const accent = useAccent();
+  return useMemo(
+    () => ({
+      ...actions,
+      // The dialog is drawn outside the calling screen, so it takes the accent along.
+      requestConfirmation: options =>
+        actions.requestConfirmation({ ...options, accent }),
+    }),
+    [actions, accent],
+  );
 }
 
 export function useFeedbackState() {
