@@ -4,12 +4,11 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Text, and_, case, cast, func, or_, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ColumnElement, Row, Text, and_, case, cast, or_, select
 from sqlalchemy.orm import aliased
 
 from health_summit.accounts.models import User
-from health_summit.core.schemas import convert_to_camel_case
+from health_summit.core.json_lists import select_json_list
 from health_summit.extensions import db
 from health_summit.leads.models import ContactWithdrawal, Lead
 from health_summit.leads.permissions import IS_ACTIVE_LEAD, WITHDRAWAL_OF_LEAD
@@ -69,13 +68,7 @@ def list_visible_leads(exhibitor_id: UUID) -> Sequence[Row[Any]]:
 
 
 def serialize_visible_leads(exhibitor_id: UUID) -> str:
-    """Return the exhibitor's leads as a JSON array of `LeadSchema`, newest first.
-
-    PostgreSQL builds the JSON, because serializing thousands of rows would block the worker.
-    """
-    columns = (
-        VISIBLE_LEADS.c[name].label(convert_to_camel_case(name)) for name in LeadSchema().fields
-    )
-    rows = select(*columns).where(VISIBLE_LEADS.c.exhibitor_id == exhibitor_id).subquery("lead")
-    ordered_rows = aggregate_order_by(rows.table_valued(), rows.c.capturedAt.desc(), rows.c.id)
-    return db.session.scalar(select(cast(func.json_agg(ordered_rows), Text))) or "[]"
+    """Return the exhibitor's leads as a JSON array of `LeadSchema`, newest first."""
+    columns = VISIBLE_LEADS.c
+    query = select_json_list(VISIBLE_LEADS, LeadSchema(), columns.captured_at.desc(), columns.id)
+    return db.session.scalars(query.where(columns.exhibitor_id == exhibitor_id)).one()

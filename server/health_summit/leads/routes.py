@@ -1,12 +1,12 @@
-import gzip
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from flask import Response, request
+from flask import Response
 from flask_smorest import Blueprint
 
 from health_summit.accounts.access import get_current_user
+from health_summit.core.json_lists import build_json_response
 from health_summit.extensions import limiter
 from health_summit.leads import consent, service
 from health_summit.leads.permissions import require_exhibitor_id
@@ -28,12 +28,7 @@ FAILED_LOOKUP_LIMIT = "20 per minute"
 @blueprint.response(200, LeadSchema(many=True))
 def list_leads() -> Response:
     """List the leads of the current user's exhibitor, newest first."""
-    leads_json = serialize_visible_leads(require_exhibitor_id(get_current_user()))
-    response = Response(leads_json, mimetype="application/json")
-    if request.accept_encodings["gzip"]:
-        response.content_encoding = "gzip"
-        response.set_data(gzip.compress(response.get_data(), compresslevel=1))
-    return response
+    return build_json_response(serialize_visible_leads(require_exhibitor_id(get_current_user())))
 
 
 @blueprint.post("/leads/scans")

@@ -42,7 +42,7 @@ SOURCE_LABELS = {
 
 
 def render_exports(exhibitor_id: UUID) -> tuple[str, str]:
-    """Return the CSV and the HTML. Both come from one read of the leads, so they agree."""
+    """Return the CSV and the HTML."""
     event = get_event()
     leads = list_visible_leads(exhibitor_id)
     category_names = {category.id: category.name for category in list_categories()}
@@ -50,7 +50,7 @@ def render_exports(exhibitor_id: UUID) -> tuple[str, str]:
     html = render_template(
         "reports/lead_report.html",
         event=event,
-        report=build_report(exhibitor_id, leads),
+        report=build_report(exhibitor_id),
         records=records,
         created_at=get_now().astimezone(event.zone),
     )

@@ -11,15 +11,13 @@ from health_summit.errors import NotFoundError
 from health_summit.extensions import db
 from health_summit.leads.models import Lead
 from health_summit.leads.permissions import require_exhibitor_id
-from health_summit.leads.queries import list_visible_leads
 from health_summit.reports.models import ExportFormat, LeadExport
 from health_summit.reports.statistics import LeadReport, build_report
 from health_summit.reports.tasks import build_export
 
 
 def get_report(staff: User) -> LeadReport:
-    exhibitor_id = require_exhibitor_id(staff)
-    return build_report(exhibitor_id, list_visible_leads(exhibitor_id))
+    return build_report(require_exhibitor_id(staff))
 
 
 def start_export(staff: User) -> LeadExport:

@@ -1,19 +1,21 @@
 """Counts an exhibitor's leads. The screen and both exports use these figures."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import any_, func, or_, select
 
-from health_summit.event.models import Event
-from health_summit.event.service import get_event, list_categories
+from health_summit.event.models import Category, Event
+from health_summit.event.service import get_event
 from health_summit.expo.models import Exhibitor, StandView
 from health_summit.extensions import db
 from health_summit.leads.models import LeadRating
+from health_summit.leads.queries import VISIBLE_LEADS
 
 UNRATED = "unrated"
 
@@ -52,31 +54,59 @@ class LeadReport:
     unassigned_count: int
 
 
-def build_report(exhibitor_id: UUID, leads: Sequence[Row[Any]]) -> LeadReport:
-    """Count `leads`, the rows of `list_visible_leads`."""
-    rating_counts = Counter(lead.rating or UNRATED for lead in leads)
+def build_report(exhibitor_id: UUID) -> LeadReport:
+    event = get_event()
+    buckets = list_lead_buckets(exhibitor_id, event.time_zone)
+    rating_counts = sum_buckets(buckets, lambda bucket: bucket.rating or UNRATED)
+    staff_counts = sum_buckets(buckets, attrgetter("captured_by_id", "captured_by_name"))
+    unassigned_count = staff_counts.pop((None, None), 0)
     stand_view_query = select(func.count()).where(StandView.exhibitor_id == exhibitor_id)
     return LeadReport(
         exhibitor_name=db.session.get_one(Exhibitor, exhibitor_id).name,
-        lead_count=len(leads),
+        lead_count=rating_counts.total(),
         stand_view_count=db.session.scalars(stand_view_query).one(),
-        self_shared_count=sum(lead.self_shared_at is not None for lead in leads),
-        with_note_count=sum(bool(lead.note or lead.overflow_notes) for lead in leads),
-        days=count_by_day(leads, get_event()),
+        self_shared_count=sum(bucket.self_shared_count for bucket in buckets),
+        with_note_count=sum(bucket.with_note_count for bucket in buckets),
+        days=count_by_day(buckets, event),
         ratings={str(rating): rating_counts[rating] for rating in (*LeadRating, UNRATED)},
-        categories=count_by_category(leads),
-        staff=count_by_staff(leads),
-        unassigned_count=sum(lead.captured_by_id is None for lead in leads),
+        categories=count_by_category(exhibitor_id),
+        staff=sort_groups(GroupCount(name, count) for (_id, name), count in staff_counts.items()),
+        unassigned_count=unassigned_count,
     )
 
 
-def count_by_day(leads: Sequence[Row[Any]], event: Event) -> list[DayCount]:
+def list_lead_buckets(exhibitor_id: UUID, time_zone: str) -> Sequence[Any]:
+    """Count leads per local hour, rating and staff member, in one query so that totals agree."""
+    leads = VISIBLE_LEADS.c
+    dimensions = (
+        func.date_trunc("hour", func.timezone(time_zone, leads.captured_at)).label("local_hour"),
+        leads.rating,
+        leads.captured_by_id,
+        leads.captured_by_name,
+    )
+    has_note = or_(leads.note != "", func.cardinality(leads.overflow_notes) > 0)
+    query = select(
+        *dimensions,
+        func.count().label("lead_count"),
+        func.count(leads.self_shared_at).label("self_shared_count"),
+        func.count().filter(has_note).label("with_note_count"),
+    )
+    query = query.where(leads.exhibitor_id == exhibitor_id).group_by(*dimensions)
+    return db.session.execute(query).all()
+
+
+def sum_buckets(buckets: Sequence[Any], get_key: Callable[[Any], Any]) -> Counter[Any]:
+    counts: Counter[Any] = Counter()
+    for bucket in buckets:
+        counts[get_key(bucket)] += bucket.lead_count
+    return counts
+
+
+def count_by_day(buckets: Sequence[Any], event: Event) -> list[DayCount]:
     """Cover both event days and the opening hours, and any other date or hour with a lead."""
-    zone = event.zone
     hour_counts_by_date: dict[date, Counter[int]] = {day: Counter() for day in event.days}
-    for lead in leads:
-        local_time = lead.captured_at.astimezone(zone)
-        hour_counts_by_date.setdefault(local_time.date(), Counter())[local_time.hour] += 1
+    for local_hour, count in sum_buckets(buckets, attrgetter("local_hour")).items():
+        hour_counts_by_date.setdefault(local_hour.date(), Counter())[local_hour.hour] = count
 
     last_open_hour = event.closes_at.hour if event.closes_at.minute else event.closes_at.hour - 1
     days = []
@@ -93,23 +123,20 @@ def count_by_day(leads: Sequence[Row[Any]], event: Event) -> list[DayCount]:
     return days
 
 
-def count_by_category(leads: Sequence[Row[Any]]) -> list[GroupCount]:
+def count_by_category(exhibitor_id: UUID) -> list[GroupCount]:
     """Count a lead once in each category that the person offers or seeks."""
-    counts = Counter(
-        category_id
-        for lead in leads
-        for category_id in {*lead.offer_category_ids, *lead.seek_category_ids}
+    leads = VISIBLE_LEADS.c
+    category_ids = leads.offer_category_ids + leads.seek_category_ids
+    query = (
+        select(Category.name, func.count())
+        .join(
+            VISIBLE_LEADS, Category.id == any_(leads.offer_category_ids + leads.seek_category_ids)
+        )
+        .where(leads.exhibitor_id == exhibitor_id)
+        .group_by(Category.name)
     )
-    categories = (category for category in list_categories() if counts[category.id])
-    return sort_groups([GroupCount(category.name, counts[category.id]) for category in categories])
+    return sort_groups(GroupCount(name, count) for name, count in db.session.execute(query))
 
 
-def count_by_staff(leads: Sequence[Row[Any]]) -> list[GroupCount]:
-    counts = Counter((lead.captured_by_id, lead.captured_by_name) for lead in leads)
-    return sort_groups(
-        [GroupCount(name, count) for (staff_id, name), count in counts.items() if staff_id]
-    )
-
-
-def sort_groups(groups: list[GroupCount]) -> list[GroupCount]:
+def sort_groups(groups: Iterable[GroupCount]) -> list[GroupCount]:
     return sorted(groups, key=lambda group: (-group.lead_count, group.name))

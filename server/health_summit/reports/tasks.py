@@ -16,6 +16,8 @@ CLEANUP_INTERVAL_SECONDS = 60
 @celery.task
 def build_export(export_id: str) -> None:
     """Fill in both contents of the export, unless an earlier delivery of the task has."""
+    # One snapshot, so that the totals match the listed leads while staff keep scanning.
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     export = db.session.get(LeadExport, UUID(export_id), with_for_update=True)
     if export is not None and export.csv is None:
         export.csv, export.html = render_exports(export.exhibitor_id)
