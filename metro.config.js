@@ -1,11 +1,13 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const { readBuildSettings } = require('./scripts/buildSettings');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines the settings, so a change must invalidate the transform cache.
+  cacheVersion: JSON.stringify(readBuildSettings()),
+  resolver: {
+    blockList: [defaultConfig.resolver.blockList, /[/\\]\.venv[/\\]/].flat(),
+  },
+});

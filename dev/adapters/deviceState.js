@@ -1,13 +1,14 @@
 /** The simulated phone's settings. They live in localStorage, which the panel shares. */
 
+export const DISTANT_POSITION = { latitude: 0, longitude: 0 };
+
 const STORAGE_KEY = 'device';
 const DEFAULT_STATE = {
   isOnline: true,
   deniedPermissions: [],
   // Not asked for yet. A request moves a name out of this list.
   undeterminedPermissions: [],
-  // Far from the demo's venue.
-  position: { latitude: 0, longitude: 0 },
+  position: DISTANT_POSITION,
 };
 const listeners = new Set();
 

@@ -8,18 +8,7 @@ import { permissions } from './permissions';
 import { SafeAreaProvider, StatusBar } from './PhoneChrome';
 import { filePicker, photoPicker } from './pickers';
 import { Scanner } from './Scanner';
-
-const storage = {
-  getItem: async key => localStorage.getItem(key),
-  setItem: async (key, value) => localStorage.setItem(key, value),
-  removeItem: async key => localStorage.removeItem(key),
-};
-
-const tokenStore = {
-  load: async () => JSON.parse(await storage.getItem('login')),
-  save: login => storage.setItem('login', JSON.stringify(login)),
-  clear: () => storage.removeItem('login'),
-};
+import { storage, tokenStore } from './storage';
 
 const network = {
   subscribe(listener) {

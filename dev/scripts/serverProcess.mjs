@@ -41,7 +41,9 @@ export function spawnServerCommand(commandArguments, { env, ...options } = {}) {
 /** Resolves once `apiUrl` is healthy. Rejects if `serverProcess` exits first. */
 export async function waitUntilHealthy(apiUrl, serverProcess) {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (serverProcess.exitCode === null && Date.now() < deadline) {
+  const isRunning = () =>
+    serverProcess.exitCode === null && serverProcess.signalCode === null;
+  while (isRunning() && Date.now() < deadline) {
     const response = await fetch(`${apiUrl}/health`).catch(() => null);
     if (response?.ok) {
       return;

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HealthSummit</string>
+    <string name="app_name">Health Summit</string>
 </resources>

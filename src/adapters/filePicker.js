@@ -1,0 +1,46 @@
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+} from '@react-native-documents/picker';
+
+import { moveIntoFileDirectory } from './files';
+
+// Every type is allowed, because file providers disagree on the MIME type of CSV.
+async function pickDocument() {
+  try {
+    const [document] = await pick();
+    return document;
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export const filePicker = {
+  /** Returns a file for `uploadFile`, or null if the user cancelled. */
+  async pickFile() {
+    const document = await pickDocument();
+    if (!document) {
+      return null;
+    }
+    const name = document.name ?? 'file';
+    // Access to the picked uri is temporary, and an import uploads the file twice.
+    const [copy] = await keepLocalCopy({
+      files: [{ uri: document.uri, fileName: name }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new Error(`The picked file cannot be copied: ${copy.copyError}`);
+    }
+    return {
+      uri: await moveIntoFileDirectory(copy.localUri, name),
+      name,
+      // Android refuses a multipart file without a type.
+      type: document.type ?? 'application/octet-stream',
+      size: document.size,
+    };
+  },
+};

@@ -1,0 +1,8 @@
+import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+
+export const gallery = {
+  /** Requires the "gallery" permission. */
+  async saveImage(uri) {
+    await CameraRoll.saveAsset(uri, { type: 'photo' });
+  },
+};

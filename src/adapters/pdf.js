@@ -1,0 +1,23 @@
+import { generatePDF } from 'react-native-html-to-pdf';
+
+import { colors } from '../theme';
+import { moveIntoFileDirectory } from './files';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+export const pdf = {
+  /** Returns the uri of an A4 PDF. `fileName` gets the extension if it has none. */
+  async createFromHtml({ html, fileName }) {
+    const { filePath } = await generatePDF({
+      html,
+      ...A4_POINTS,
+      // On iOS the defaults are a beige page and no CSS backgrounds.
+      bgColor: colors.surface,
+      shouldPrintBackgrounds: true,
+    });
+    return moveIntoFileDirectory(
+      filePath,
+      fileName.replace(/(\.pdf)?$/, '.pdf'),
+    );
+  },
+};
