@@ -88,6 +88,11 @@ export class DevServer {
     return sessions.find(session => session.title === title);
   }
 
+  async updateSession(session, changes) {
+    const { call } = await this.signIn(LOGINS.organizer);
+    return call(`PATCH /organizer/sessions/${session.id}`, changes);
+  }
+
   /** Returns the full record of the user named `name`, with `email` and `badgeCode`. */
   async findUser(name) {
     const users = await this.call('GET /dev/users');

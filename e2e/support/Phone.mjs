@@ -111,6 +111,15 @@ export class Phone {
     await this.confirmDialog('Done');
   }
 
+  /** Presses `buttonName` and picks `file` (`{name, mimeType, buffer}`) in the picker it opens. */
+  async chooseFile(buttonName, file) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await chooser.setFiles(file);
+  }
+
   /** Runs `action` and returns the `{name, content}` that it shares or saves to the gallery. */
   async waitForSharedFile(action) {
     const [download] = await Promise.all([
