@@ -8,9 +8,7 @@ import { createPushGateway } from '../../src/adapters/pushGateway';
 import { MINUTE_MS } from '../../src/utils/time';
 import { resetNotifee } from '../support/fakeNotifee';
 
-jest.mock('@notifee/react-native', () =>
-  require('../support/fakeNotifee'),
-);
+jest.mock('@notifee/react-native', () => require('../support/fakeNotifee'));
 
 let system;
 

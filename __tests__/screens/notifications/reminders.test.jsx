@@ -11,9 +11,7 @@ import { resetNotifee } from '../../support/fakeNotifee';
 import { advanceTime, openScreen, renderApp } from '../../support/renderApp';
 import { createSample, NOW } from '../../support/samples';
 
-jest.mock('@notifee/react-native', () =>
-  require('../../support/fakeNotifee'),
-);
+jest.mock('@notifee/react-native', () => require('../../support/fakeNotifee'));
 
 // Starts at 11:30 in the event's time zone.
 const SESSION = createSample('Session', {

@@ -13,14 +13,13 @@ import {
   Tag,
 } from '../../../components';
 import { colors, radii, tones } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
 
 const MAX_HEADING_LENGTH = 24;
 
 export function ProfileCard({ user }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const details = joinDetails(user.title, user.company);
+  const details = [user.title, user.company].filter(Boolean);
   return (
     <HeroCard gap="gutter">
       <Row gap="md">
@@ -35,15 +34,18 @@ export function ProfileCard({ user }) {
           >
             {user.name}
           </AppText>
-          {Boolean(details) && (
-            <AppText
-              variant="secondary"
-              color={colors.onAccent}
-              numberOfLines={2}
-            >
-              {details}
-            </AppText>
-          )}
+          <Column>
+            {details.map((detail, index) => (
+              <AppText
+                key={index}
+                variant="secondary"
+                color={colors.onAccent}
+                numberOfLines={1}
+              >
+                {detail}
+              </AppText>
+            ))}
+          </Column>
           <Tag
             label={t(`common.roles.${user.role}`)}
             tone={tones.onAccent}

@@ -35,7 +35,7 @@ const RIDGE_PATHS = [
   'M0 462l64-46 44 32 72-52 86 84 50-12 62 28 76-38 86 32V675H0z',
   'M0 498l92-26 78 24 60-14 110 36 96-14 104 20V675H0z',
 ];
-const SUMMIT_LIGHT_PATH = 'M148 312l62 78-34-14-8 14-16-34-14 12z';
+const SNOW_PATH = 'M148 312l35 44-19-7-13 17-13-19-24 5z';
 
 /** A mountain range at dawn, with the photo as the rising sun. */
 export function PeakTemplate({ person, eventName, dates, venueName }) {
@@ -61,7 +61,7 @@ export function PeakTemplate({ person, eventName, dates, venueName }) {
         {RIDGE_PATHS.map((path, index) => (
           <Path key={path} d={path} fill={palette.ridges[index]} />
         ))}
-        <Path d={SUMMIT_LIGHT_PATH} fill={colors.onAccent} opacity={0.85} />
+        <Path d={SNOW_PATH} fill={colors.onAccent} opacity={0.85} />
       </Svg>
       <Column gap="sm">
         <GraphicBrand eventName={eventName} />

@@ -49,7 +49,6 @@ export function PortraitTemplate({ person, eventName, dates, venueName }) {
       </View>
       <GraphicPhoto person={person} size={252} tone={palette.initials} />
       <View style={styles.label}>
-        <GradientFill />
         <GraphicText size={25}>
           {t('me.shareGraphic.portraitLead', { context: person.role })}
         </GraphicText>
@@ -95,12 +94,13 @@ const styles = StyleSheet.create({
   pulse: { position: 'absolute' },
   brand: { height: 115, justifyContent: 'center', paddingHorizontal: 40 },
   label: {
-    marginTop: -32,
+    marginTop: -38,
     paddingHorizontal: 28,
     paddingVertical: 9,
     borderRadius: radii.pill,
-    backgroundColor: palette.line,
-    overflow: 'hidden',
+    borderWidth: 5,
+    borderColor: colors.surface,
+    backgroundColor: palette.ink,
   },
   identity: { justifyContent: 'center', paddingHorizontal: 36 },
   footer: {

@@ -64,6 +64,6 @@ export function PulseTemplate({ person, eventName, dates, venueName }) {
 
 const styles = StyleSheet.create({
   template: { flex: 1, justifyContent: 'space-between', padding: 40 },
-  watermark: { position: 'absolute', left: 110, top: 50, opacity: 0.08 },
+  watermark: { position: 'absolute', left: 120, top: 86, opacity: 0.08 },
   rule: { height: 2, backgroundColor: colors.onAccentTrack },
 });
