@@ -74,6 +74,8 @@ export const viewCapture = {
       canvasWidth: width,
       canvasHeight: height,
       pixelRatio: 1,
+      // The cached response of an <img> has no CORS header, so a fetch cannot read it.
+      fetchRequestInit: { cache: 'no-store' },
     });
     return storeFile(image, 'capture.png', 'image/png');
   },
