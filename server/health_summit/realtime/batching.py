@@ -13,8 +13,8 @@ logger = logging.getLogger(__name__)
 class BroadcastBatcher:
     """Passes items to `broadcast` at once when idle, and otherwise as one list per event name.
 
-    Each broadcast is followed by a pause of its own duration, so broadcasts take about half of
-    a worker's time at most, whatever the message rate and the socket count.
+    Each broadcast is followed by a pause of its own duration, up to `MAX_PAUSE_SECONDS`, so
+    broadcasts take about half of a worker's time at most, whatever the message rate.
     """
 
     def __init__(self, broadcast: Callable[[str, list[object]], None]) -> None:
@@ -44,6 +44,4 @@ class BroadcastBatcher:
                     self.broadcast(event_name, items)
                 except Exception:
                     logger.exception("Broadcast of %s failed.", event_name)
-            # `broadcast` only queues frames. Under gevent, this resumes after the sockets' writers.
-            time.sleep(0)
             time.sleep(min(time.monotonic() - start_time, MAX_PAUSE_SECONDS))

@@ -17,6 +17,7 @@ MAX_CONCURRENT_PUBLISHES = 20
 BATCHED_EVENTS = ("message:new", "message:updated")
 # A broadcast to fewer sockets takes a few milliseconds, which batching would not improve.
 MIN_BATCHED_SOCKET_COUNT = 50
+SOCKETS_PER_CHUNK = 50
 
 
 class RoomManager(Manager):  # type: ignore[misc]
@@ -54,7 +55,12 @@ class RoomManager(Manager):  # type: ignore[misc]
                 pending_clients[namespace].remove(sid)
 
     def broadcast_batch(self, event: str, items: list[object]) -> None:
-        super().emit(event, items, "/", room=GENERAL_ROOM)
+        """Send `items` to this worker's sockets in chunks, so that requests run in between."""
+        sids = [sid for sid, _eio_sid in self.get_participants("/", GENERAL_ROOM)]
+        for start in range(0, len(sids), SOCKETS_PER_CHUNK):
+            super().emit(event, items, "/", room=sids[start : start + SOCKETS_PER_CHUNK])
+            # `emit` only queues frames. Under gevent, this resumes after the sockets' writers.
+            self.server.sleep(0)
 
     def emit(self, event: str, data: Any, namespace: str, room: Any = None, **kwargs: Any) -> None:
         is_batchable = event in BATCHED_EVENTS and room == [GENERAL_ROOM]

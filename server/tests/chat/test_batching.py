@@ -6,6 +6,7 @@ import pytest
 from health_summit.extensions import socketio
 from health_summit.realtime import managers
 from health_summit.realtime.batching import BroadcastBatcher
+from tests.chat.factories import ChatClient
 
 TIMEOUT_SECONDS = 10
 
@@ -71,7 +72,10 @@ def test_crowded_worker_batches_general_but_no_direct_message(
     assert reader.socket.get_payloads("message:new") == [[direct_message]]
 
 
-def test_batch_reaches_each_socket_as_one_event(reader):
+def test_batch_reaches_each_socket_of_each_chunk_once(monkeypatch):
+    monkeypatch.setattr(managers, "SOCKETS_PER_CHUNK", 2)
+    sockets = [ChatClient().socket for _ in range(3)]
+
     socketio.server.manager.broadcast_batch("message:new", [1, 2])
 
-    assert reader.socket.get_payloads("message:new") == [[1, 2]]
+    assert [socket.get_payloads("message:new") for socket in sockets] == [[[1, 2]]] * 3
