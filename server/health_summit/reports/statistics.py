@@ -129,9 +129,7 @@ def count_by_category(exhibitor_id: UUID) -> list[GroupCount]:
     category_ids = leads.offer_category_ids + leads.seek_category_ids
     query = (
         select(Category.name, func.count())
-        .join(
-            VISIBLE_LEADS, Category.id == any_(leads.offer_category_ids + leads.seek_category_ids)
-        )
+        .join(VISIBLE_LEADS, Category.id == any_(category_ids))
         .where(leads.exhibitor_id == exhibitor_id)
         .group_by(Category.name)
     )
