@@ -22,6 +22,7 @@ const SESSION = createSample('Session', {
 });
 const REMINDER_ID = `reminder:${SESSION.id}:1810287000`;
 const TRIGGER_TIME = '2027-05-14T09:20:00.000Z';
+const CACHE_WRITE_DELAY_MS = 2000;
 
 let system;
 
@@ -179,16 +180,42 @@ describe('the server’s copy', () => {
   });
 });
 
-test('the tap that launched the app opens the session', async () => {
-  system.initialNotification = {
-    notification: { data: { sessionId: SESSION.id } },
-  };
+describe('a cold start without a connection', () => {
+  /** Fills the stored cache, and returns a function that starts the app from it. */
+  async function runAndCloseApp() {
+    const { adapters } = await renderWithNotifee();
+    await advanceTime(CACHE_WRITE_DELAY_MS);
+    screen.unmount();
+    return () =>
+      renderApp({
+        isOnline: false,
+        adapters: {
+          storage: adapters.storage,
+          pushGateway: createPushGateway(),
+        },
+      });
+  }
 
-  await renderWithNotifee();
+  test('keeps the trigger', async () => {
+    const startApp = await runAndCloseApp();
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({
-    name: 'SessionDetail',
-    params: { sessionId: SESSION.id },
+    await startApp();
+
+    expect(listTriggerTimes()).toEqual([TRIGGER_TIME]);
+  });
+
+  test('opens the session of the tapped reminder', async () => {
+    const startApp = await runAndCloseApp();
+    system.initialNotification = {
+      notification: { data: { sessionId: SESSION.id } },
+    };
+
+    await startApp();
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'SessionDetail',
+      params: { sessionId: SESSION.id },
+    });
   });
 });
 
