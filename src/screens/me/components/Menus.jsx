@@ -8,10 +8,33 @@ import { useNotificationPermission } from '../../../hooks/useNotificationPermiss
 import { useSessions } from '../../../hooks/useProgramme';
 import { tones } from '../../../theme';
 
+const ICONS_BY_ROUTE = {
+  MySessions: 'mic-outline',
+  MySchedule: 'star-outline',
+  MyWorkshops: 'ticket-outline',
+  MyMeetings: 'people-outline',
+  ShareGraphic: 'image-outline',
+  LeadScanner: 'scan-outline',
+  Leads: 'id-card-outline',
+  Reports: 'bar-chart-outline',
+  EditStand: 'storefront-outline',
+  Organizer: 'briefcase-outline',
+  NotificationSettings: 'notifications-outline',
+  Passkeys: 'finger-print-outline',
+  BlockedUsers: 'ban-outline',
+  EventInfo: 'information-circle-outline',
+};
+
 function LinkRow({ routeName, ...rowProps }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ListRow onPress={() => navigation.navigate(routeName)} {...rowProps} />
+    <ListRow
+      icon={ICONS_BY_ROUTE[routeName]}
+      label={t(`me.menu.routes.${routeName}`)}
+      onPress={() => navigation.navigate(routeName)}
+      {...rowProps}
+    />
   );
 }
 
@@ -24,34 +47,12 @@ export function SummitMenu({ userId }) {
   return (
     <ListGroup title={t('me.menu.summit')}>
       {isSpeaker && (
-        <LinkRow
-          routeName="MySessions"
-          icon="mic-outline"
-          label={t('me.menu.sessions')}
-          hint={t('me.menu.sessionsHint')}
-        />
+        <LinkRow routeName="MySessions" hint={t('me.menu.sessionsHint')} />
       )}
-      <LinkRow
-        routeName="MySchedule"
-        icon="star-outline"
-        label={t('me.menu.schedule')}
-      />
-      <LinkRow
-        routeName="MyWorkshops"
-        icon="ticket-outline"
-        label={t('me.menu.workshops')}
-      />
-      <LinkRow
-        routeName="MyMeetings"
-        icon="people-outline"
-        label={t('me.menu.meetings')}
-      />
-      <LinkRow
-        routeName="ShareGraphic"
-        icon="image-outline"
-        label={t('me.shareGraphic.title')}
-        hint={t('me.menu.shareGraphicHint')}
-      />
+      <LinkRow routeName="MySchedule" />
+      <LinkRow routeName="MyWorkshops" />
+      <LinkRow routeName="MyMeetings" />
+      <LinkRow routeName="ShareGraphic" hint={t('me.menu.shareGraphicHint')} />
     </ListGroup>
   );
 }
@@ -61,15 +62,9 @@ export function ExhibitorMenu() {
   const count = useUnsyncedLeadCount();
   return (
     <ListGroup title={t('me.menu.exhibitorTools')}>
-      <LinkRow
-        routeName="LeadScanner"
-        icon="scan-outline"
-        label={t('me.menu.scanner')}
-      />
+      <LinkRow routeName="LeadScanner" />
       <LinkRow
         routeName="Leads"
-        icon="id-card-outline"
-        label={t('me.menu.leads')}
         trailing={
           count > 0 && (
             <Tag
@@ -79,16 +74,8 @@ export function ExhibitorMenu() {
           )
         }
       />
-      <LinkRow
-        routeName="Reports"
-        icon="bar-chart-outline"
-        label={t('me.menu.reports')}
-      />
-      <LinkRow
-        routeName="EditStand"
-        icon="storefront-outline"
-        label={t('me.menu.stand')}
-      />
+      <LinkRow routeName="Reports" />
+      <LinkRow routeName="EditStand" />
     </ListGroup>
   );
 }
@@ -97,12 +84,7 @@ export function OrganizerMenu() {
   const { t } = useTranslation();
   return (
     <ListGroup title={t('me.menu.organizerTools')}>
-      <LinkRow
-        routeName="Organizer"
-        icon="briefcase-outline"
-        label={t('me.menu.organizer')}
-        hint={t('me.menu.organizerHint')}
-      />
+      <LinkRow routeName="Organizer" hint={t('me.menu.organizerHint')} />
     </ListGroup>
   );
 }
@@ -117,28 +99,12 @@ export function SettingsMenu() {
     <ListGroup title={t('me.menu.settings')}>
       <LinkRow
         routeName="NotificationSettings"
-        icon="notifications-outline"
-        label={t('notifications.settings.title')}
         tone={needsAttention ? tones.pending : undefined}
         hint={needsAttention && t('me.menu.notificationsLimited')}
       />
-      {passkeys.isSupported() && (
-        <LinkRow
-          routeName="Passkeys"
-          icon="finger-print-outline"
-          label={t('me.menu.passkeys')}
-        />
-      )}
-      <LinkRow
-        routeName="BlockedUsers"
-        icon="ban-outline"
-        label={t('me.menu.blockedUsers')}
-      />
-      <LinkRow
-        routeName="EventInfo"
-        icon="information-circle-outline"
-        label={t('me.eventInfo.title')}
-      />
+      {passkeys.isSupported() && <LinkRow routeName="Passkeys" />}
+      <LinkRow routeName="BlockedUsers" />
+      <LinkRow routeName="EventInfo" />
     </ListGroup>
   );
 }
