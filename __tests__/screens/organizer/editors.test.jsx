@@ -86,6 +86,22 @@ test('a refused walk-in keeps what was typed', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada');
 });
 
+test('an error on a list item shows beside its field', async () => {
+  await openAsOrganizer('OrganizerEvent', undefined, {
+    'PUT /organizer/event': createErrorResponse(422, 'invalid_input', {
+      fields: { 'meetingPoints.0': ['Length must be between 1 and 60.'] },
+    }),
+  });
+  fireEvent.changeText(
+    screen.getByLabelText('Support e-mail'),
+    'help@example.org',
+  );
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/between 1 and 60/)).toBeOnTheScreen();
+});
+
 test('moving a category saves the whole order', async () => {
   const categories = ['Sleep', 'Fitness'].map(name => ({ id: name, name }));
   const { listBodies } = await openAsOrganizer(

@@ -6,7 +6,8 @@ from sqlalchemy import select
 from health_summit.extensions import db
 from health_summit.meetings.models import Meeting, MeetingBooking
 from health_summit.workshops.models import Reservation
-from tests.support.clients import ApiClient, get_error
+from tests.meetings.factories import MemberClient
+from tests.support.clients import get_error
 from tests.support.clock import get_event_time
 from tests.support.database import reload_row
 from tests.support.factories import SessionFactory, UserFactory, WorkshopFactory
@@ -100,15 +101,12 @@ class TestRescheduling:
         assert list_starts(Reservation) == [start + timedelta(days=1) for start in starts]
 
     def test_meetings_move_with_their_day(self, organizer_client):
-        requester, invitee = (ApiClient(UserFactory(networking_opt_in=True)) for _ in range(2))
-        start = get_event_time("11:00", day=2)
-        body = {"inviteeId": invitee.user.id, "start": start.isoformat(), "place": "Lounge"}
-        meeting_id = requester.post("/meetings", json=body).json["id"]
-        invitee.post(f"/meetings/{meeting_id}/accept")
+        requester, invitee = MemberClient(), MemberClient()
+        invitee.update_meeting(requester.request_meeting(invitee, "11:00", day=2).json, "accept")
 
         save_event(organizer_client, secondDay="2027-05-17", movePlans=True)
 
-        expected_start = start + timedelta(days=2)
+        expected_start = get_event_time("11:00", day=4)
         assert db.session.scalar(select(Meeting.start)) == expected_start
         assert list_starts(MeetingBooking) == [expected_start] * 2
 

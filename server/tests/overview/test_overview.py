@@ -1,3 +1,5 @@
+from tests.meetings.factories import MemberClient
+from tests.polls.factories import PollFactory
 from tests.support.clock import DEFAULT_TIME
 from tests.support.factories import CategoryFactory, ExhibitorFactory, SessionFactory, UserFactory
 
@@ -21,3 +23,17 @@ def test_overview_counts(organizer_client):
         "exhibitorCount": 5,
         "categoryCount": 6,
     }
+
+
+def test_only_accepted_meetings_count(organizer_client, event):
+    MemberClient().book_meeting(MemberClient())
+    MemberClient().request_meeting(MemberClient())
+
+    assert organizer_client.get("/organizer/overview").json["meetingCount"] == 1
+
+
+def test_only_open_polls_count(organizer_client):
+    for status in ("draft", "open", "closed"):
+        PollFactory(status=status)
+
+    assert organizer_client.get("/organizer/overview").json["openPollCount"] == 1

@@ -4,8 +4,9 @@ from health_summit.accounts.models import Role, User
 from health_summit.extensions import db
 from health_summit.meetings.models import Meeting, MeetingStatus
 from health_summit.workshops.models import WaitlistEntry
+from tests.meetings.factories import MemberClient
 from tests.support.clients import ApiClient, get_error
-from tests.support.clock import DEFAULT_TIME, get_event_time
+from tests.support.clock import DEFAULT_TIME
 from tests.support.database import count_rows, reload_row, run_concurrently
 from tests.support.factories import UserFactory, WorkshopFactory
 
@@ -24,15 +25,10 @@ def test_suspension_revokes_access(organizer_client, client, user):
 
 
 def test_suspension_cancels_future_meetings(organizer_client, event):
-    requester, invitee = UserFactory.create_batch(2, networking_opt_in=True)
-    body = {
-        "inviteeId": invitee.id,
-        "start": get_event_time("11:00").isoformat(),
-        "place": "Lounge",
-    }
-    ApiClient(requester).post("/meetings", json=body)
+    requester, invitee = MemberClient(), MemberClient()
+    requester.book_meeting(invitee)
 
-    organizer_client.post(f"{get_path(requester)}/suspension")
+    organizer_client.post(f"{get_path(requester.user)}/suspension")
 
     assert count_rows(Meeting, status=MeetingStatus.CANCELLED) == 1
 
