@@ -75,7 +75,7 @@ test('a captive portal’s page neither signs out nor replaces the cache', async
   await phone.restart();
   await phone.openTab('Agenda');
 
-  await expect(phone.getText(/^Weak connection/).last()).toBeVisible();
+  await expect(phone.getText('Weak connection').last()).toBeVisible();
   await expect(phone.getText(UNSTARRED)).toBeVisible();
 });
 

@@ -1,11 +1,11 @@
 import { expect, LOGINS, test } from '../support/fixtures.mjs';
 
-async function choosePhoto(phone, buttonName, buffer) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton(buttonName);
-  await (
-    await chooser
-  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+function choosePhoto(phone, buttonName, buffer) {
+  return phone.chooseFile(buttonName, {
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer,
+  });
 }
 
 test('a failed upload keeps the previous photo', async ({

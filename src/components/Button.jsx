@@ -18,7 +18,7 @@ function getVariantColors(variant, accent) {
     text: { color: accent.color },
     danger: { color: colors.onAccent, background: tones.danger.color },
     dangerText: { color: tones.danger.color },
-    neutral: tones.neutral,
+    neutral: { color: colors.text, background: colors.muted },
     light: { color: accent.color, background: colors.surface },
     translucent: tones.onAccent,
   }[variant];

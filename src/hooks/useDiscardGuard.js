@@ -4,27 +4,31 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../contexts/FeedbackContext';
 
+/** Returns `confirmDiscard()`, which resolves to whether the user gives up their unsaved input. */
+export function useConfirmDiscard() {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useFeedback();
+  return () =>
+    requestConfirmation({
+      title: t('common.discardTitle'),
+      body: t('common.discardBody'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+}
+
 /**
  * Asks before the user leaves a screen while `isDirty`. Returns `allowLeaving`,
  * to call after a successful save and before navigating.
  */
 export function useDiscardGuard(isDirty) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestConfirmation } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      isLeavingAllowed.current ||
-      (await requestConfirmation({
-        title: t('common.discardTitle'),
-        body: t('common.discardBody'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canLeave) {
+    if (isLeavingAllowed.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

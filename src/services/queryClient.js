@@ -50,7 +50,7 @@ export function createPersistence(storage, userId) {
   });
   return {
     options: {
-      persister,
+      persister: skipUnchangedWrites(persister),
       maxAge: Infinity,
       dehydrateOptions: {
         // Includes a query whose last refetch failed; the default would drop its data.
@@ -63,6 +63,22 @@ export function createPersistence(storage, userId) {
     erase() {
       isErased = true;
       return storage.removeItem(key);
+    },
+  };
+}
+
+/** react-query persists after every cache event, also of queries that are not stored. */
+function skipUnchangedWrites(persister) {
+  let storedData = [];
+  return {
+    ...persister,
+    persistClient(client) {
+      const data = client.clientState.queries.map(query => query.state.data);
+      const isUnchanged =
+        data.length === storedData.length &&
+        data.every((value, index) => value === storedData[index]);
+      storedData = data;
+      return isUnchanged ? undefined : persister.persistClient(client);
     },
   };
 }

@@ -38,7 +38,9 @@ def require_categories(category_ids: Collection[UUID], field_name: str) -> None:
     """Raise `InvalidInputError` for `field_name` unless all `category_ids` exist."""
     if not category_ids:
         return
-    known_ids = db.session.scalars(select(Category.id).where(Category.id.in_(category_ids)))
+    query = select(Category.id).where(Category.id.in_(category_ids)).order_by(Category.id)
+    # The lock keeps a concurrent deletion from leaving its id in the caller's row.
+    known_ids = db.session.scalars(query.with_for_update(read=True, key_share=True))
     unknown_ids = set(category_ids) - set(known_ids)
     if unknown_ids:
         raise InvalidInputError({field_name: [f"Unknown category id {min(unknown_ids)}."]})

@@ -10,6 +10,7 @@ import {
   FormTextField,
 } from '../../../components';
 import { useFeedback } from '../../../contexts/FeedbackContext';
+import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useMyRating, useRateSession } from '../../../hooks/useRatings';
 import { getRequestLimit } from '../../../services/apiLimits';
 import { getErrorMessage } from '../../../utils/errorMessages';
@@ -18,7 +19,8 @@ import { StarInput } from './Stars';
 /** A sheet, open while it is mounted, that creates or edits the user's rating of `session`. */
 export function RatingDialog({ session, initialStars, onClose }) {
   const { t } = useTranslation();
-  const { showToast, requestConfirmation } = useFeedback();
+  const { showToast } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const rating = useMyRating(session.id);
   const rateSession = useRateSession(session.id);
   const { control, formState, handleSubmit } = useForm({
@@ -41,16 +43,7 @@ export function RatingDialog({ session, initialStars, onClose }) {
   );
 
   async function closeDialog() {
-    const canClose =
-      !hasUnsavedComment ||
-      (await requestConfirmation({
-        title: t('common.discardTitle'),
-        body: t('common.discardBody'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) {
+    if (!hasUnsavedComment || (await confirmDiscard())) {
       onClose();
     }
   }
