@@ -30,10 +30,13 @@ def plan_programme(records: Iterable[Record], *, will_write: bool) -> Plan:
     records = list(records)
     rows = read_rows(records, event)
     resolver = SpeakerResolver()
-    if will_write:
-        lock_seats()
     sessions = list_sessions()
     matches = match_sessions(rows, sessions)
+    # A file of new sessions alone touches no seat, so reservations need not wait for it.
+    if will_write and matches:
+        lock_seats()
+        # One query reloads the sessions that the lock expired.
+        sessions = list_sessions()
 
     changes = []
     for row in rows:
@@ -107,6 +110,8 @@ def report_lost_seats(changes: Iterable[SessionChange], moves: SeatMoves) -> Non
 def write_programme(
     changes: Sequence[SessionChange], resolver: SpeakerResolver, moves: SeatMoves
 ) -> None:
+    # The identity map is weak: without this reference, each edit would reload the event.
+    _event = get_event()
     resolver.write_users()
     moves.stage_intervals()
     for change in changes:
