@@ -3,12 +3,21 @@ import { expect, LOGINS, test } from '../support/fixtures.mjs';
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
 
-test('the share graphic is saved as a 1080 × 1350 PNG and recorded', async ({
+test('a share graphic with a photo is saved as a 1080 × 1350 PNG and recorded', async ({
   openPhone,
 }) => {
   const phone = await openPhone(LOGINS.attendee);
   await phone.openTab('Me');
   await phone.pressButton(/^Share graphic/);
+  await phone.pressButton('Add a photo');
+  await phone.getField('Name').waitFor();
+  await phone.chooseFile('Add a photo', {
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer: await phone.page.screenshot(),
+  });
+  await phone.getButton('Change photo').waitFor();
+  await phone.pressButton('Save');
   await phone.getByRole('radio', 'Peak').click();
   const upload = phone.page.waitForResponse(
     response =>
