@@ -1,12 +1,14 @@
 """The match score and ranking. Pure: no database, no request."""
 
-import heapq
-from collections.abc import Collection, Iterable, Set
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Iterator, Mapping, Set
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import islice
 
 MAX_MATCH_COUNT = 20
 POINTS_PER_CATEGORY = 3
+POINTS_FOR_OTHER_ROLE = 1
 
 
 @dataclass(frozen=True)
@@ -27,50 +29,57 @@ class Match:
 class Matcher:
     """Ranks a fixed set of candidates for any viewer.
 
-    Categories are encoded as bits, so one AND yields both intersections of the score.
+    A set of candidates is an integer whose bit `i` stands for `candidates[i]`. One bitwise
+    operation thus scores everyone, and the lowest bit of a set wins its ties.
     """
 
     def __init__(self, candidates: Iterable[Participant]) -> None:
         self.candidates = sorted(candidates, key=lambda person: (person.created_at, person.id))
-        category_ids = {
-            category_id
-            for person in self.candidates
-            for category_id in (*person.offer_ids, *person.seek_ids)
-        }
-        self.category_bits = {category_id: 1 << i for i, category_id in enumerate(category_ids)}
-        self.masks_and_roles = [
-            (self.encode_mask(person.offer_ids, person.seek_ids), person.role)
-            for person in self.candidates
-        ]
-
-    def encode_mask(self, high_ids: Collection[str], low_ids: Collection[str]) -> int:
-        """Return one integer with the bits of `high_ids` above the bits of `low_ids`."""
-        high_bits, low_bits = (
-            sum(self.category_bits.get(category_id, 0) for category_id in set(category_ids))
-            for category_ids in (high_ids, low_ids)
-        )
-        return high_bits << len(self.category_bits) | low_bits
-
-    def compute_scores(self, viewer: Participant) -> list[int]:
-        """Score each candidate: 3 per category that one seeks and the other offers, 1 for role."""
-        viewer_mask = self.encode_mask(viewer.seek_ids, viewer.offer_ids)
-        viewer_role = viewer.role
-        return [
-            POINTS_PER_CATEGORY * (mask & viewer_mask).bit_count() + (role != viewer_role)
-            for mask, role in self.masks_and_roles
-        ]
+        self.bits_by_offer: defaultdict[str, int] = defaultdict(int)
+        self.bits_by_seek: defaultdict[str, int] = defaultdict(int)
+        self.bits_by_role: defaultdict[str, int] = defaultdict(int)
+        for index, person in enumerate(self.candidates):
+            bit = 1 << index
+            self.bits_by_role[person.role] |= bit
+            for category_id in person.offer_ids:
+                self.bits_by_offer[category_id] |= bit
+            for category_id in person.seek_ids:
+                self.bits_by_seek[category_id] |= bit
 
     def find_matches(self, viewer: Participant, excluded_ids: Set[str]) -> list[Match]:
         """Return the best candidates with a positive score. Ties break by `created_at`, then id."""
         skipped_ids = {viewer.id, *excluded_ids}
-        scores = self.compute_scores(viewer)
-        # `nlargest` is stable, so equal scores keep the order of `self.candidates`.
-        best_indexes = heapq.nlargest(
-            MAX_MATCH_COUNT + len(skipped_ids), range(len(scores)), key=scores.__getitem__
+        matches = (
+            Match(self.candidates[index], score)
+            for score, bits in sorted(self.group_by_score(viewer).items(), reverse=True)
+            if score > 0
+            for index in iterate_bit_indexes(bits)
+            if self.candidates[index].id not in skipped_ids
         )
-        matches = [
-            Match(self.candidates[index], scores[index])
-            for index in best_indexes
-            if scores[index] > 0 and self.candidates[index].id not in skipped_ids
-        ]
-        return matches[:MAX_MATCH_COUNT]
+        return list(islice(matches, MAX_MATCH_COUNT))
+
+    def group_by_score(self, viewer: Participant) -> dict[int, int]:
+        """Return the set of candidates for each score."""
+        groups = {0: (1 << len(self.candidates)) - 1}
+        for category_id in viewer.seek_ids:
+            groups = add_points(groups, self.bits_by_offer[category_id], POINTS_PER_CATEGORY)
+        for category_id in viewer.offer_ids:
+            groups = add_points(groups, self.bits_by_seek[category_id], POINTS_PER_CATEGORY)
+        return add_points(groups, ~self.bits_by_role[viewer.role], POINTS_FOR_OTHER_ROLE)
+
+
+def add_points(groups: Mapping[int, int], scoring_bits: int, points: int) -> dict[int, int]:
+    """Return `groups` (score to set) with the candidates in `scoring_bits` up by `points`."""
+    new_groups: defaultdict[int, int] = defaultdict(int)
+    for score, bits in groups.items():
+        new_groups[score] |= bits & ~scoring_bits
+        new_groups[score + points] |= bits & scoring_bits
+    return new_groups
+
+
+def iterate_bit_indexes(bits: int) -> Iterator[int]:
+    """Yield the index of each set bit, lowest first."""
+    while bits:
+        lowest_bit = bits & -bits
+        yield lowest_bit.bit_length() - 1
+        bits ^= lowest_bit

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipScroller, FilterChip, SearchField } from '../../../components';
 import { useCategories } from '../../../hooks/useEvent';
+import { ROLES } from '../../../utils/roles';
 
 export const NO_FILTERS = { searchText: '', role: null, categoryId: null };
-
-const ROLES = ['attendee', 'speaker', 'exhibitor', 'organizer'];
 
 export function DirectoryFilters({ filters, onChange }) {
   const { t } = useTranslation();
