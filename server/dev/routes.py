@@ -14,10 +14,11 @@ from dev.database import clear_tables
 from dev.demo import seed_demo
 from dev.demo.logins import TEST_LOGINS
 from health_summit.accounts.access import allow_public_access
-from health_summit.accounts.models import SignInCode, User
+from health_summit.accounts.models import User
 from health_summit.accounts.schemas import AccountSchema, SignInSchema
-from health_summit.accounts.sign_in import get_registered_user, hash_code
+from health_summit.accounts.sign_in import get_registered_user, mail_sign_in_code
 from health_summit.accounts.tokens import issue_token
+from health_summit.core.jobs import Job
 from health_summit.errors import NotFoundError
 from health_summit.extensions import celery, db, limiter
 
@@ -37,12 +38,9 @@ def list_mailed_codes(email: str) -> list[str]:
 def get_last_code() -> dict[str, str]:
     """Return the last code mailed to `email`, after waiting for one that is still queued."""
     email = request.args["email"].strip().lower()
-    user = get_registered_user(email)
-    stored_hashes = set(db.session.scalars(select(SignInCode.code_hash).filter_by(user_id=user.id)))
+    queued_jobs = select(Job.id).filter_by(task_name=mail_sign_in_code.name)
     deadline = time.monotonic() + MAIL_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        if stored_hashes <= {hash_code(user, code) for code in list_mailed_codes(email)}:
-            break
+    while db.session.scalar(queued_jobs) and time.monotonic() < deadline:
         time.sleep(POLL_INTERVAL_SECONDS)
     if not (codes := list_mailed_codes(email)):
         raise NotFoundError("Code")

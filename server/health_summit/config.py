@@ -12,6 +12,8 @@ from sqlalchemy import make_url
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MAIL_SERVER", "MAIL_SENDER")
 MIN_SECRET_KEY_LENGTH = 32
 MAX_JSON_BYTES = 256 * 1024
+# A request waits this long for an unresponsive Redis, and then continues without it.
+REDIS_TIMEOUT_OPTIONS: dict[str, Any] = {"socket_timeout": 2, "socket_connect_timeout": 2}
 
 
 class ConfigurationError(Exception):
@@ -50,7 +52,7 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
             "pool_size": int(environment.get("DATABASE_POOL_SIZE", "10")),
             "max_overflow": 0,
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
+            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10},
         },
         "JWT_SECRET_KEY": Key.load(environment["SECRET_KEY"], "HS256"),
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(days=365),
@@ -64,10 +66,19 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "RATELIMIT_STORAGE_URI": redis_url or "memory://",
         # The default pool raises above 100 connections instead of waiting for a free one.
         "RATELIMIT_STORAGE_OPTIONS": (
-            {"connection_pool": BlockingConnectionPool.from_url(redis_url)} if redis_url else {}
+            {"connection_pool": BlockingConnectionPool.from_url(redis_url, **REDIS_TIMEOUT_OPTIONS)}
+            if redis_url
+            else {}
         ),
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
-        "CELERY": {"broker_url": redis_url or "memory://", "task_ignore_result": True},
+        "CELERY": {
+            "broker_url": redis_url or "memory://",
+            # A publish fails at once, because the job is retried from the database.
+            "broker_transport_options": {"max_retries": 0, **REDIS_TIMEOUT_OPTIONS},
+            # By default, a worker exits after 100 failed connection attempts.
+            "broker_connection_max_retries": None,
+            "task_ignore_result": True,
+        },
         **build_passkey_config(environment),
     }
 

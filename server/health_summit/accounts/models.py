@@ -77,7 +77,8 @@ class SignInCode(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
-    code_hash: Mapped[str]
+    # Null until the worker draws the code.
+    code_hash: Mapped[str | None]
     expires_at: Mapped[datetime]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
 

@@ -3,16 +3,18 @@
 import hmac
 import secrets
 from datetime import timedelta
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
 
 from health_summit.accounts.models import SignInCode, User
 from health_summit.core.clock import get_now
 from health_summit.core.hashing import compute_keyed_hash
-from health_summit.core.mail import send_mail_after_commit
+from health_summit.core.jobs import enqueue_after_commit
+from health_summit.core.mail import send_mail
 from health_summit.core.transaction import commit_transaction
 from health_summit.errors import ForbiddenError, UnauthorizedError
-from health_summit.extensions import db
+from health_summit.extensions import celery, db
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPTS = 5
@@ -31,15 +33,23 @@ def get_registered_user(email: str) -> User:
 def send_sign_in_code(email: str) -> None:
     """Mail a new code to `email`. Earlier codes stay valid, because mail can arrive late."""
     user = get_registered_user(email)
+    stored = SignInCode(id=uuid4(), user_id=user.id, expires_at=get_now() + CODE_LIFETIME)
+    db.session.add(stored)
+    enqueue_after_commit(mail_sign_in_code, stored.id, email)
+
+
+@celery.task
+def mail_sign_in_code(code_id: UUID, email: str) -> None:
+    """Draw and mail the code. Each attempt draws its own, so that no queue has to store one."""
+    stored = db.session.get(SignInCode, code_id, with_for_update=True)
+    if stored is None:
+        return
     code = f"{secrets.randbelow(1_000_000):06d}"
-    db.session.add(
-        SignInCode(
-            user_id=user.id,
-            code_hash=hash_code(user, code),
-            expires_at=get_now() + CODE_LIFETIME,
-        )
-    )
-    send_mail_after_commit(
+    stored.code_hash = hash_code(stored.user_id, code)
+    stored.expires_at = get_now() + CODE_LIFETIME
+    # The code must be valid by the time that the mail arrives.
+    commit_transaction()
+    send_mail(
         email,
         f"{code} is your Health Summit code",
         f"Your sign-in code is {code}.\n\n"
@@ -63,8 +73,8 @@ def redeem_sign_in_code(email: str, code: str) -> User:
     if not valid_codes:
         raise UnauthorizedError("code_expired", "No valid code exists; request a new one.")
 
-    code_hash = hash_code(user, code)
-    if not any(hmac.compare_digest(stored.code_hash, code_hash) for stored in valid_codes):
+    code_hash = hash_code(user.id, code)
+    if not any(hmac.compare_digest(stored.code_hash or "", code_hash) for stored in valid_codes):
         for stored in valid_codes:
             stored.failed_attempt_count += 1
         # The error response would roll the attempt count back.
@@ -75,5 +85,5 @@ def redeem_sign_in_code(email: str, code: str) -> User:
     return user
 
 
-def hash_code(user: User, code: str) -> str:
-    return compute_keyed_hash(f"{user.id}:{code}")
+def hash_code(user_id: UUID, code: str) -> str:
+    return compute_keyed_hash(f"{user_id}:{code}")

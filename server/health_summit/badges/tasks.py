@@ -18,7 +18,7 @@ EXPORT_LIFETIME = timedelta(hours=1)
 CLEANUP_INTERVAL_SECONDS = 300
 
 
-@celery.task(acks_late=True)
+@celery.task
 def build_badge_export(export_id: UUID, event_name: str) -> None:
     export = db.session.get(BadgeExport, export_id)
     if export is None:

@@ -1,17 +1,34 @@
 """Outgoing mail."""
 
-from smtplib import SMTPException, SMTPRecipientsRefused
+import ssl
+from smtplib import SMTP, SMTP_SSL, SMTPException, SMTPRecipientsRefused
 
-from celery.exceptions import SoftTimeLimitExceeded
 from flask import current_app
-from flask_mail import Message
+from flask_mail import Connection, Message
 
-from health_summit.core.jobs import enqueue_after_commit
-from health_summit.extensions import celery, mail
+from health_summit.core.jobs import TransientJobError, enqueue_after_commit
+from health_summit.extensions import celery
+
+SMTP_TIMEOUT_SECONDS = 15
 
 
-class MailDeliveryError(Exception):
-    """Replaces an SMTP exception, whose text can contain the recipient's address."""
+class VerifiedConnection(Connection):
+    """Adds a timeout and certificate verification, both of which Flask-Mail omits."""
+
+    def configure_host(self) -> SMTP:
+        settings = self.mail
+        address = settings.server, settings.port
+        host: SMTP
+        if settings.use_ssl:
+            context = ssl.create_default_context()
+            host = SMTP_SSL(*address, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+        else:
+            host = SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
+        if settings.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if settings.username and settings.password:
+            host.login(settings.username, settings.password)
+        return host
 
 
 def send_mail_after_commit(recipient: str, subject: str, body: str) -> None:
@@ -19,21 +36,21 @@ def send_mail_after_commit(recipient: str, subject: str, body: str) -> None:
     enqueue_after_commit(deliver_mail, recipient, " ".join(subject.split()), body)
 
 
-@celery.task(
-    autoretry_for=(MailDeliveryError,),
-    retry_backoff=True,
-    retry_backoff_max=30,
-    max_retries=240,
-    soft_time_limit=30,
-    acks_late=True,
-)
+@celery.task
 def deliver_mail(recipient: str, subject: str, body: str) -> None:
+    send_mail(recipient, subject, body)
+
+
+def send_mail(recipient: str, subject: str, body: str) -> None:
+    """Send a plain-text mail now. For tasks only, since a failure raises `TransientJobError`."""
+    # The text of an SMTP exception can contain the recipient's address, so it is left out.
     try:
-        mail.send(Message(subject=subject, recipients=[recipient], body=body))
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(Message(subject=subject, recipients=[recipient], body=body))
     except SMTPRecipientsRefused as error:
         ((status, _reason),) = error.recipients.values()
         if status < 500:
-            raise MailDeliveryError(f"SMTP status {status}") from None
+            raise TransientJobError(f"SMTP status {status}") from None
         current_app.logger.warning("Recipient refused permanently: SMTP status %d.", status)
-    except (SMTPException, OSError, SoftTimeLimitExceeded) as error:
-        raise MailDeliveryError(type(error).__name__) from None
+    except (SMTPException, OSError) as error:
+        raise TransientJobError(type(error).__name__) from None

@@ -66,7 +66,7 @@ def send_announcement(draft: Mapping[str, Any]) -> Notification:
     return announcement
 
 
-@celery.task(acks_late=True)
+@celery.task
 def deliver_announcement(announcement_id: str) -> None:
     announcement = get_announcement(announcement_id)
     query = select(User.id).where(build_recipient_condition(announcement.role))
@@ -75,7 +75,7 @@ def deliver_announcement(announcement_id: str) -> None:
         enqueue_after_commit(mail_announcement, announcement_id, UUID(int=0))
 
 
-@celery.task(acks_late=True)
+@celery.task
 def mail_announcement(announcement_id: str, after_user_id: UUID) -> None:
     """Queue the mail for one batch of recipients, followed by the task for the next batch.
 

@@ -6,6 +6,7 @@ from health_summit.core.transaction import run_after_commit
 from health_summit.extensions import socketio
 
 GENERAL_ROOM = "general"
+TOKEN_ROOM_PREFIX = "token:"
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -13,7 +14,7 @@ def get_user_room(user_id: UUID) -> str:
 
 
 def get_token_room(token_id: UUID) -> str:
-    return f"token:{token_id}"
+    return f"{TOKEN_ROOM_PREFIX}{token_id}"
 
 
 def emit_after_commit(event_name: str, payload: object, *rooms: str) -> None:

@@ -1,18 +1,15 @@
-"""Socket.IO client managers."""
+"""The Socket.IO client manager."""
 
 from collections import defaultdict
-from collections.abc import Iterator
-from threading import BoundedSemaphore
 from typing import Any
 
-from socketio import Manager, RedisManager
+from socketio import Manager
 
 from health_summit.realtime.batching import BroadcastBatcher
 from health_summit.realtime.emit import GENERAL_ROOM
 
 REVOKED_EVENT = "auth:revoked"
 SYNC_REQUIRED_EVENT = "sync:required"
-MAX_CONCURRENT_PUBLISHES = 20
 # The payload of each is a list, so consecutive payloads can be concatenated.
 BATCHED_EVENTS = ("message:new", "message:updated")
 # A broadcast to fewer sockets takes a few milliseconds, which batching would not improve.
@@ -71,30 +68,3 @@ class RoomManager(Manager):  # type: ignore[misc]
         if event == REVOKED_EVENT:
             for sid, _eio_sid in list(self.get_participants(namespace, room)):
                 self.server.disconnect(sid, namespace=namespace, ignore_queue=True)
-
-
-class RedisRoomManager(RedisManager, RoomManager):  # type: ignore[misc]
-    """A `RoomManager` that shares events between processes through Redis."""
-
-    def __init__(self, url: str) -> None:
-        RedisManager.__init__(self, url)
-        self.publish_semaphore = BoundedSemaphore(MAX_CONCURRENT_PUBLISHES)
-
-    def _publish(self, data: Any) -> Any:
-        # Past 100 connections redis-py raises, and the base class then drops its own listener.
-        with self.publish_semaphore:
-            return super()._publish(data)
-
-    def _redis_connect(self) -> None:
-        super()._redis_connect()
-        self.pubsub.ignore_subscribe_messages = False
-
-    def _redis_listen_with_retries(self) -> Iterator[dict[str, Any]]:
-        has_subscribed = False
-        for message in super()._redis_listen_with_retries():
-            if message["type"] == "subscribe":
-                # Redis replays nothing, so local clients must fetch what they missed.
-                if has_subscribed:
-                    self.emit(SYNC_REQUIRED_EVENT, {}, namespace="/", ignore_queue=True)
-                has_subscribed = True
-            yield message

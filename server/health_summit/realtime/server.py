@@ -7,14 +7,20 @@ from flask import Flask
 
 from health_summit.config import MAX_JSON_BYTES
 from health_summit.extensions import socketio
-from health_summit.realtime.managers import RedisRoomManager, RoomManager
+from health_summit.realtime.managers import RoomManager
+from health_summit.realtime.recovery import recover_sockets
+from health_summit.realtime.redis_manager import RedisRoomManager
 
 
 def init_socketio(app: Flask) -> None:
     redis_url = app.config["REDIS_URL"]
     socketio.init_app(
         app,
-        client_manager=RedisRoomManager(redis_url) if redis_url else RoomManager(),
+        client_manager=(
+            RedisRoomManager(redis_url, lambda: recover_sockets(app))
+            if redis_url
+            else RoomManager()
+        ),
         async_mode=app.config.get("SOCKETIO_ASYNC_MODE", "gevent"),
         transports=["websocket"],
         max_http_buffer_size=MAX_JSON_BYTES,

@@ -78,6 +78,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
     )
     op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_name", sa.Text(), nullable=False),
+        sa.Column("arguments_json", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_table(
         "list_versions",
         sa.Column(
             "name",
@@ -711,7 +720,7 @@ def upgrade() -> None:
         "sign_in_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_in_codes_user_id")),
@@ -1016,6 +1025,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("list_versions")
+    op.drop_table("jobs")
     op.drop_table("import_jobs")
     op.drop_table("event")
     op.drop_table("deleted_emails")
