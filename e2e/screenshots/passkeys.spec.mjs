@@ -3,6 +3,9 @@ import { LOGINS, test } from '../support/fixtures.mjs';
 test('passkeys', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.attendee);
   await phone.addAuthenticator();
+  await phone.getButton('Not now').scrollIntoViewIfNeeded();
+  await phone.captureScreen('passkeys-offer');
+
   await phone.openScreen('Passkeys');
   await phone.getText('Sign in without a code').waitFor();
   await phone.captureScreen('passkeys-list-empty');
@@ -22,16 +25,23 @@ test('passkeys', async ({ openPhone }) => {
   await phone.captureScreen('passkeys-sign-in-error');
 });
 
-for (const [state, beforeLoad] of Object.entries({
-  loading: phone => phone.stallRequests('/me/passkeys'),
-  error: phone => phone.failRequests('/me/passkeys'),
-})) {
-  test(`passkeys, ${state}`, async ({ openPhone }) => {
-    const phone = await openPhone(LOGINS.attendee, { beforeLoad });
-    await phone.openScreen('Passkeys');
-    if (state === 'error') {
-      await phone.getText('That didn’t load').waitFor();
-    }
-    await phone.captureScreen(`passkeys-list-${state}`);
+test('passkeys, loading', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee, {
+    beforeLoad: newPhone => newPhone.stallRequests('/me/passkeys'),
   });
-}
+  await phone.openScreen('Passkeys');
+  await phone.captureScreen('passkeys-list-loading');
+});
+
+test('passkeys, error and offline', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee, {
+    beforeLoad: newPhone => newPhone.failRequests('/me/passkeys'),
+  });
+  await phone.openScreen('Passkeys');
+  await phone.getText('That didn’t load').waitFor();
+  await phone.captureScreen('passkeys-list-error');
+
+  await phone.setOnline(false);
+  await phone.getButton('Retry').last().click();
+  await phone.captureScreen('passkeys-list-offline');
+});
