@@ -1,12 +1,14 @@
-"""Twelve leads for Helix Labs, and two other exhibitors that hold the attendee's contact."""
+"""Leads and stand views for Helix Labs, and two exhibitors that hold the attendee's contact."""
 
 from typing import Any
 
 from dev.demo.context import Demo
 from health_summit.accounts.models import User
+from health_summit.expo.models import StandView
 from health_summit.extensions import db
 from health_summit.leads.models import Lead, LeadRating, LeadSource
 
+STAND_VIEW_COUNT = 41
 JONAS, ELENA = "Jonas Weber", "Elena Rossi"
 NAMED_LEADS = ("Dr Priya Nair", "Henrik Berg", "Amira Khan", "Dr Tomas Okafor")
 # Capture time, staff member (None for "Leave my contact"), rating, tags and note.
@@ -33,6 +35,12 @@ def seed_activity(demo: Demo) -> None:
         staff = demo.users[staff_name] if staff_name else None
         details = {"rating": rating and LeadRating(rating), "tags": tags, "note": note}
         add_lead(demo, "Helix Labs", person, time, staff, **details)
+
+    helix_id = demo.exhibitors["Helix Labs"].id
+    db.session.add_all(
+        StandView(exhibitor_id=helix_id, user_id=viewer.id, viewed_on=demo.event.first_day)
+        for viewer in demo.random.sample(demo.list_other_attendees(), STAND_VIEW_COUNT)
+    )
 
     attendee = demo.users["Dr Maya Lind"]
     add_lead(demo, "Glucora", attendee, "09:48", demo.exhibitors["Glucora"].staff[0])
