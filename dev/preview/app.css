@@ -41,3 +41,9 @@ textarea {
   text-align: left;
   cursor: pointer;
 }
+
+/* A covered screen keeps its size, as on a phone. At size zero, FlashList mounts every row. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -28,6 +28,7 @@ def create_dev_app(*, run_tasks_inline: bool = False) -> Flask:
         config["PASSKEY_ORIGIN"] = os.environ.get("PREVIEW_URL", DEFAULT_PREVIEW_URL).rstrip("/")
     config["MAIL_SUPPRESS_SEND"] = True
     config["CELERY"] |= {
+        "broker_url": "memory://localhost",
         "broker_transport_options": {"polling_interval": 0.05},
         "task_always_eager": run_tasks_inline,
         # The in-memory transport re-checks an exhausted prefetch limit only every two seconds.

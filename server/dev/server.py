@@ -27,3 +27,5 @@ def serve_forever(app: Flask, host: str, port: int) -> None:
     gevent.spawn(beat.start)
     stop_requested.wait()
     server.stop(timeout=0)
+    beat.stop()
+    worker.stop()
