@@ -52,8 +52,6 @@ function QueryStatus({ query, skeleton }) {
   return skeleton;
 }
 
-export { combineQueries } from '../utils/combineQueries';
-
 const styles = StyleSheet.create({
   padded: { flex: 1, padding: spacing.gutter, overflow: 'hidden' },
 });

@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 
-import { combineQueries } from '../components';
 import { useAuth } from '../contexts/AuthContext';
 import { SocketProvider } from '../contexts/SocketContext';
 import { accountQuery } from '../hooks/useAccount';
@@ -13,6 +12,7 @@ import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { StartupScreen } from '../screens/auth/StartupScreen';
 import { colors } from '../theme';
+import { combineQueries } from '../utils/combineQueries';
 import { MainNavigator } from './MainNavigator';
 import { navigationRef } from './navigationRef';
 

@@ -4,7 +4,6 @@ import {
   Button,
   CardList,
   Column,
-  combineQueries,
   EmptyState,
   QueryView,
   Screen,
@@ -14,6 +13,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSessionPolls } from '../../hooks/usePolls';
 import { useSession } from '../../hooks/useProgramme';
 import { useQuestions, useSetUpvote } from '../../hooks/useQuestions';
+import { combineQueries } from '../../utils/combineQueries';
 import { isPollOpen } from '../../utils/polls';
 import { acceptsFeedback, canModerateSession } from '../../utils/questions';
 import { PollCard } from './components/PollCard';

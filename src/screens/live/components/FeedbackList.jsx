@@ -4,7 +4,6 @@ import {
   AppText,
   Card,
   CardList,
-  combineQueries,
   Icon,
   QueryView,
   Row,
@@ -14,6 +13,7 @@ import { useEventTime } from '../../../hooks/useEvent';
 import { useNow } from '../../../hooks/useNow';
 import { useSessions } from '../../../hooks/useProgramme';
 import { colors } from '../../../theme';
+import { combineQueries } from '../../../utils/combineQueries';
 import { joinDetails } from '../../../utils/text';
 import { isInProgress } from '../../../utils/time';
 import { SessionStatusTags } from '../../agenda/components/SessionStatusTags';
