@@ -32,11 +32,13 @@ class ManagedProcess:
         environment: Mapping[str, str],
         log_path: Path,
         is_ready: Callable[[], bool],
+        user: str | None = None,
     ) -> None:
         self.command = command
         self.environment = environment
         self.log_path = log_path
         self.is_ready = is_ready
+        self.user = user
 
     def __enter__(self) -> Self:
         self.start()
@@ -55,6 +57,7 @@ class ManagedProcess:
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
                 start_new_session=True,
+                user=self.user,
             )
 
     def wait_until_ready(self) -> None:
