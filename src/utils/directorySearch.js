@@ -83,8 +83,17 @@ export function createDirectorySearch(people) {
     return penalties;
   }
 
+  // Typing changes only the last word, so the previous search's words are not searched again.
+  let penaltiesByWord = new Map();
+
   return function searchPeople(searchText) {
-    const penaltyMaps = splitWords(searchText).map(getPenaltiesByPerson);
+    penaltiesByWord = new Map(
+      splitWords(searchText).map(word => [
+        word,
+        penaltiesByWord.get(word) ?? getPenaltiesByPerson(word),
+      ]),
+    );
+    const penaltyMaps = [...penaltiesByWord.values()];
     return people
       .filter(person => penaltyMaps.every(penalties => penalties.has(person)))
       .map(person => ({
