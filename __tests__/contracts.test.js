@@ -3,6 +3,7 @@ import path from 'path';
 
 import openApi from '../server/openapi.json';
 import { i18n } from '../src/i18n';
+import { areas } from '../src/navigation/areas';
 
 const sourceDirectory = path.join(__dirname, '../src');
 const sourceText = readdirSync(sourceDirectory, { recursive: true })
@@ -33,4 +34,20 @@ test('every translation key has a text', () => {
 
   expect(keys).toContain('common.retry');
   expect(missingKeys).toEqual([]);
+});
+
+test('every navigation target is a registered route', () => {
+  const routeNames = Object.values(areas).flatMap(area => [
+    area.tab?.name,
+    ...Object.keys({
+      ...area.screens,
+      ...area.exhibitorScreens,
+      ...area.organizerScreens,
+    }),
+  ]);
+  const targets = listMatches(
+    /\.(?:navigate|push|replace|popTo)\(\s*'([A-Z]\w+)'/g,
+  );
+
+  expect(targets.filter(name => !routeNames.includes(name))).toEqual(['Tabs']);
 });

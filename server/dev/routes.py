@@ -24,7 +24,7 @@ from health_summit.extensions import celery, db, limiter
 
 dev_blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 
-MAIL_TIMEOUT_SECONDS = 3
+MAIL_TIMEOUT_SECONDS = 20
 POLL_INTERVAL_SECONDS = 0.05
 
 

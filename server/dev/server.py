@@ -28,4 +28,3 @@ def serve_forever(app: Flask, host: str, port: int) -> None:
     stop_requested.wait()
     server.stop(timeout=0)
     beat.stop()
-    worker.stop()
