@@ -1,13 +1,5 @@
-/** Presses `buttonName` and picks the file `name` with the text `content`. */
-export async function chooseImportFile(
-  phone,
-  name,
-  content,
-  buttonName = 'Choose a file',
-) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton(buttonName);
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+/** Picks the file `name` with the text `content` on the import screen. */
+export function chooseImportFile(phone, name, content) {
+  const file = { name, mimeType: 'text/csv', buffer: Buffer.from(content) };
+  return phone.chooseFile('Choose a file', file);
 }

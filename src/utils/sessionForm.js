@@ -1,6 +1,11 @@
-import { createEventTime, formatDate, isOverlapping, MINUTE_MS } from './time';
+import {
+  createEventTime,
+  formatDate,
+  getNextDate,
+  isOverlapping,
+  MINUTE_MS,
+} from './time';
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
 // An earlier time of day means the night after the programme day.
 const DAY_ROLLOVER_TIME = '04:00';
 
@@ -37,8 +42,8 @@ export function parseTimeOfDay(localTime) {
 
 function getProgrammeInstant(event, day, localTime) {
   const eventDate = day === 1 ? event.firstDay : event.secondDay;
-  const offsetMs = localTime < DAY_ROLLOVER_TIME ? DAY_MS : 0;
-  const date = formatDate(Date.parse(eventDate) + offsetMs, 'YYYY-MM-DD');
+  const date =
+    localTime < DAY_ROLLOVER_TIME ? getNextDate(eventDate) : eventDate;
   const { getInstant } = createEventTime({ ...event, firstDay: date });
   return new Date(getInstant(1, localTime)).toISOString();
 }

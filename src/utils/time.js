@@ -18,6 +18,11 @@ export function getMinutesBetween(start, end) {
   return Math.ceil((toMilliseconds(end) - toMilliseconds(start)) / MINUTE_MS);
 }
 
+/** Returns the calendar date ("YYYY-MM-DD") after `date`. */
+export function getNextDate(date) {
+  return moment.utc(date).add(1, 'day').format('YYYY-MM-DD');
+}
+
 /** Whether two half-open `{start, end}` intervals overlap. */
 export function isOverlapping(first, second) {
   return (

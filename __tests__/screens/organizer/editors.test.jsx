@@ -72,6 +72,19 @@ test.each([
   },
 );
 
+test('moving day 1 past day 2 moves day 2 along', async () => {
+  await openAsOrganizer('OrganizerEvent');
+  await pressButton(/^Day 1,/);
+
+  const picker = screen.getByTestId('date-time-picker');
+  fireEvent(picker, 'change', new Date('2027-06-30'));
+  await advanceTime();
+
+  expect(
+    screen.getByRole('button', { name: 'Day 2, 1 Jul 2027' }),
+  ).toBeOnTheScreen();
+});
+
 test('a refused walk-in keeps what was typed', async () => {
   await openAsOrganizer('OrganizerParticipantEditor', undefined, {
     'POST /organizer/participants': createErrorResponse(409, 'email_taken', {

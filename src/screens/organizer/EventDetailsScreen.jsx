@@ -44,7 +44,7 @@ export function EventDetailsScreen({ navigation }) {
       form={form}
       onSave={saveValues}
     >
-      <EventFields control={form.control} />
+      <EventFields form={form} />
     </EditorScreen>
   );
 }

@@ -28,7 +28,7 @@ export function EventSetupScreen() {
       onSave={values => saveEvent.mutateAsync(buildEventBody(values))}
     >
       <SetupProgress step="event" />
-      <EventFields control={form.control} />
+      <EventFields form={form} />
       <Button variant="text" label={t('common.signOut')} onPress={signOut} />
     </EditorScreen>
   );

@@ -67,7 +67,7 @@ export function PreviewStep({
                   key={each}
                   role="radio"
                   label={t(`imports.actions.${each}`, {
-                    total: job.counts[each].toLocaleString('en'),
+                    count: job.counts[each],
                   })}
                   isSelected={each === action}
                   onPress={() => setChosenAction(each)}
@@ -120,10 +120,7 @@ function ConfirmButton({ job, isStale }) {
     <Button
       label={
         count
-          ? t(`imports.${job.kind}.confirm`, {
-              count,
-              total: count.toLocaleString('en'),
-            })
+          ? t(`imports.${job.kind}.confirm`, { count })
           : t('imports.nothingToImport')
       }
       disabled={count === 0 || isStale}

@@ -38,6 +38,7 @@ export function EditorScreen({ form, saveLabel, onSave, ...screenProps }) {
   return (
     <ScrollScreen
       contentStyle={styles.content}
+      offlineMessage={t('common.offline')}
       footer={
         <Button
           label={saveLabel ?? t('common.save')}

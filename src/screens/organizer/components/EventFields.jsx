@@ -5,6 +5,7 @@ import { i18n } from '../../../i18n';
 import { getRequestLimit } from '../../../services/apiLimits';
 import { parseCoordinates, parseMeetingPoints } from '../../../utils/eventForm';
 import { createEmailRules } from '../../../utils/forms';
+import { getNextDate } from '../../../utils/time';
 import { FormDateTimeField } from './FormDateTimeField';
 import { FormTimeZoneField } from './FormTimeZoneField';
 
@@ -32,15 +33,21 @@ function validateMeetingPoints(text) {
   );
 }
 
-export function EventFields({ control }) {
+export function EventFields({ form }) {
   const { t } = useTranslation();
   const bindField = name => ({
-    control,
+    control: form.control,
     name,
     label: t(`organizer.event.fields.${name}`),
     hint: t(`organizer.event.hints.${name}`, ''),
   });
   const bindText = name => ({ ...bindField(name), maxLength: getLimit(name) });
+
+  function suggestSecondDay(firstDay) {
+    if (form.getValues('secondDay') <= firstDay) {
+      form.setValue('secondDay', getNextDate(firstDay), { shouldDirty: true });
+    }
+  }
 
   return (
     <>
@@ -51,6 +58,7 @@ export function EventFields({ control }) {
           {...bindField('firstDay')}
           mode="date"
           rules={{ deps: 'secondDay' }}
+          onPick={suggestSecondDay}
         />
         <FormDateTimeField
           {...bindField('secondDay')}

@@ -1,10 +1,31 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Column, Icon, Row, Tag } from '../../../components';
 import { useEventTime } from '../../../hooks/useEvent';
+import { i18n } from '../../../i18n';
 import { tones } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
+
+/** Returns the props of each `Tag`: the cancellation, or else the seats and the kinds of clash. */
+function listTags({ status, capacity }, reservedCount, clashes) {
+  if (status === 'cancelled') {
+    return [
+      { label: i18n.t('organizer.programme.cancelled'), tone: tones.danger },
+    ];
+  }
+  const clashKinds = new Set(
+    clashes.map(clash => (clash.speaker ? 'speaker' : 'room')),
+  );
+  const clashTags = [...clashKinds].map(kind => ({
+    label: i18n.t(`organizer.programme.clash.${kind}`),
+    icon: 'warning-outline',
+    tone: tones.pending,
+  }));
+  const seatTag = {
+    label: i18n.t('organizer.programme.seats', { reservedCount, capacity }),
+  };
+  return capacity ? [seatTag, ...clashTags] : clashTags;
+}
 
 export function ProgrammeCard({
   session,
@@ -12,41 +33,11 @@ export function ProgrammeCard({
   clashes,
   onPress,
 }) {
-  const { t } = useTranslation();
   const { formatTime } = useEventTime();
-  const { capacity } = session;
   const speakerNames = session.speakers.map(({ name }) => name).join(', ');
   const details = joinDetails(session.room, speakerNames);
+  const tags = listTags(session, reservedCount, clashes);
 
-  function listTags() {
-    if (session.status === 'cancelled') {
-      return [
-        { label: t('organizer.programme.cancelled'), tone: tones.danger },
-      ];
-    }
-    const clashKinds = new Set(
-      clashes.map(clash => (clash.speaker ? 'speaker' : 'room')),
-    );
-    return [
-      ...(capacity
-        ? [
-            {
-              label: t('organizer.programme.seats', {
-                reservedCount,
-                capacity,
-              }),
-            },
-          ]
-        : []),
-      ...[...clashKinds].map(kind => ({
-        label: t(`organizer.programme.clash.${kind}`),
-        icon: 'warning-outline',
-        tone: tones.pending,
-      })),
-    ];
-  }
-
-  const tags = listTags();
   return (
     <Card onPress={onPress}>
       <Row gap="md">
