@@ -9,6 +9,8 @@ from jwt import Key
 from redis import BlockingConnectionPool
 from sqlalchemy import make_url
 
+from health_summit.core.rate_limit_storage import STORAGE_SCHEME
+
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MAIL_SERVER", "MAIL_SENDER")
 MIN_SECRET_KEY_LENGTH = 32
 MAX_JSON_BYTES = 256 * 1024
@@ -63,14 +65,6 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
         "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
         "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
-        "RATELIMIT_STORAGE_URI": redis_url or "memory://",
-        # The default pool raises above 100 connections instead of waiting for a free one.
-        "RATELIMIT_STORAGE_OPTIONS": (
-            {"connection_pool": BlockingConnectionPool.from_url(redis_url, **REDIS_TIMEOUT_OPTIONS)}
-            if redis_url
-            else {}
-        ),
-        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "CELERY": {
             "broker_url": redis_url or "memory://",
             # A publish fails at once, because the job is retried from the database.
@@ -79,7 +73,19 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
             "broker_connection_max_retries": None,
             "task_ignore_result": True,
         },
+        **build_rate_limit_config(redis_url),
         **build_passkey_config(environment),
+    }
+
+
+def build_rate_limit_config(redis_url: str | None) -> dict[str, Any]:
+    if not redis_url:
+        return {"RATELIMIT_STORAGE_URI": "memory://"}
+    # The default pool raises above 100 connections instead of waiting for a free one.
+    pool = BlockingConnectionPool.from_url(redis_url, timeout=5, **REDIS_TIMEOUT_OPTIONS)
+    return {
+        "RATELIMIT_STORAGE_URI": f"{STORAGE_SCHEME}://",
+        "RATELIMIT_STORAGE_OPTIONS": {"connection_pool": pool},
     }
 
 

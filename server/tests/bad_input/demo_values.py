@@ -29,7 +29,6 @@ TABLES_BY_NAME_SUFFIX = {
     "speakerid": ["users"],
     "staffid": ["users"],
     "inviteeid": ["users"],
-    "assignedtoid": ["users"],
 }
 FIRST_SLOT_TIME = DEMO_START_TIME.replace(hour=11, minute=0)
 SLOT_TIMES = [(FIRST_SLOT_TIME + timedelta(minutes=15 * index)).isoformat() for index in range(24)]
@@ -66,12 +65,14 @@ class DemoValues:
         self.values_by_name = {
             "code": db.session.scalars(select(User.badge_code).order_by(User.name)).all(),
             "email": [client.user.email, "new.participant@example.org"],
-            "exhibitorId": list_row_ids("exhibitorId"),
             "timeZone": ["Europe/Berlin", "Pacific/Kiritimati"],
             "firstDay": ["2027-05-14", "2027-03-27"],
             "secondDay": ["2027-05-15"],
             "opensAt": ["08:00"],
             "closesAt": ["19:00"],
+            "supportEmail": ["help@example.org"],
+            "meetingPoints": ["Lounge", "Main entrance", "Terrace"],
+            "field": ["name", "email", "company"],
             "place": ["Lounge"],
             **dict.fromkeys(["start", "end", "capturedAt"], SLOT_TIMES),
         }

@@ -51,7 +51,9 @@ def test_code_requested_meanwhile_arrives(deployment, simulate_outage):
 
 def test_jobs_that_the_broker_loses_are_completed(deployment, attendee):
     organizer = deployment.organizer
-    organizer.post("/organizer/exhibitors", json={"name": "Acme", "staffIds": [attendee.user["id"]]})
+    organizer.post(
+        "/organizer/exhibitors", json={"name": "Acme", "staffIds": [attendee.user["id"]]}
+    )
     files = {"file": ("list.csv", "Name,Email\nPriya Nair,priya@example.org\n")}
 
     with ExitStack() as exit_stack:

@@ -19,7 +19,7 @@ from dev.stack import (
 )
 from tests.faults.support.clients import HttpClient
 from tests.faults.support.postgresql import run_postgresql
-from tests.faults.support.smtp import SmtpServer
+from tests.support.smtp import SmtpServer
 
 ORGANIZER_EMAIL = "organizer@example.org"
 
