@@ -6,7 +6,8 @@ from pathlib import Path
 from pkgutil import walk_packages
 from typing import Any
 
-from flask import Flask, Response
+from flask import Flask, Request, Response
+from flask.sessions import SecureCookieSessionInterface
 from flask_cors import CORS
 
 import health_summit
@@ -23,10 +24,18 @@ from health_summit.realtime.server import init_socketio
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
+class NoCookieSessionInterface(SecureCookieSessionInterface):
+    """The API sets no cookies, so no request has to prepare a cookie's verification."""
+
+    def open_session(self, app: Flask, request: Request) -> None:
+        return None
+
+
 def create_app(config: Mapping[str, Any], clock: Clock = get_system_time) -> Flask:
     """Build the application from `config`. `clock` supplies the time for every deadline."""
     app = Flask(__name__, static_folder=None)
     app.config.update(config)
+    app.session_interface = NoCookieSessionInterface()
     app.extensions["clock"] = clock
 
     # Registered before the limiter's hook, whose default key is the authenticated user.

@@ -1,21 +1,30 @@
 """Authentication and route-level authorization. Access is denied by default."""
 
 from collections.abc import Callable
-from typing import TypeVar, cast
+from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from flask import current_app, g, request
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, bindparam, select
 
-from health_summit.accounts.models import AccessToken, User
+from health_summit.accounts.models import IS_ACTIVE_USER, AccessToken, User
 from health_summit.accounts.tokens import decode_token_id
+from health_summit.core.transaction import fetch_without_session, use_autocommit
 from health_summit.errors import ForbiddenError, UnauthorizedError
 from health_summit.extensions import db
 
 ViewT = TypeVar("ViewT", bound=Callable[..., object])
 
 ORGANIZER_PATH_PREFIX = "/organizer/"
-USER_BY_TOKEN_QUERY = select(User).join(AccessToken).where(AccessToken.id == bindparam("token_id"))
+TOKEN_OWNER_ID_QUERY = (
+    select(User.id).join(AccessToken).where(AccessToken.id == bindparam("token_id"), IS_ACTIVE_USER)
+)
+TOKEN_OWNER_QUERY = TOKEN_OWNER_ID_QUERY.with_only_columns(User)
+
+
+class RevokedTokenError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid_token", "The token has been revoked.")
 
 
 def allow_public_access(view: ViewT) -> ViewT:
@@ -24,30 +33,66 @@ def allow_public_access(view: ViewT) -> ViewT:
     return view
 
 
+def prefetch_value(expression: ColumnElement[Any]) -> Callable[[ViewT], ViewT]:
+    """Select `expression` with the token check, so that a view can answer after one query.
+
+    `expression` may use `User` and bind the view's arguments. The view reads the result with
+    `get_prefetched_value`; the user is loaded only on demand. Apply it below the route decorator.
+    """
+
+    def mark_view(view: ViewT) -> ViewT:
+        view.prefetch_query = TOKEN_OWNER_ID_QUERY.add_columns(expression)  # type: ignore[attr-defined]
+        return view
+
+    return mark_view
+
+
 def authorize_request() -> None:
     """Require a token on every non-public route, and the organizer role under /organizer/."""
     if request.endpoint is None or request.method == "OPTIONS":
         return
-    if getattr(current_app.view_functions[request.endpoint], "is_public", False):
+    view = current_app.view_functions[request.endpoint]
+    if getattr(view, "is_public", False):
         return
-    encoded_token = request.headers.get("Authorization", "").removeprefix("Bearer ")
-    user = authenticate_token(decode_token_id(encoded_token))
-    if request.path.startswith(ORGANIZER_PATH_PREFIX) and not user.is_organizer:
+    token_id = decode_token_id(request.headers.get("Authorization", "").removeprefix("Bearer "))
+    g.current_token_id = token_id
+    if hasattr(view, "prefetch_query"):
+        parameters = {"token_id": token_id, **(request.view_args or {})}
+        row = fetch_without_session(view.prefetch_query, parameters)
+        if row is None:
+            raise RevokedTokenError
+        _user_id, g.prefetched_value = row
+    else:
+        if request.method == "GET":
+            use_autocommit()
+        authenticate_token(token_id)
+    if request.path.startswith(ORGANIZER_PATH_PREFIX) and not get_current_user().is_organizer:
         raise ForbiddenError("organizer_only", "This route requires the organizer role.")
+
+
+def get_token_owner_id(token_id: UUID) -> UUID:
+    """Return the id of the active user who owns `token_id`, without loading the user."""
+    row = fetch_without_session(TOKEN_OWNER_ID_QUERY, {"token_id": token_id})
+    if row is None:
+        raise RevokedTokenError
+    return cast(UUID, row.id)
 
 
 def authenticate_token(token_id: UUID) -> User:
     """Load the owner of `token_id` from the database and make it the current user."""
-    user = db.session.scalar(USER_BY_TOKEN_QUERY, {"token_id": token_id})
-    if user is None or not user.is_active:
-        raise UnauthorizedError("invalid_token", "The token has been revoked.")
+    user = db.session.scalar(TOKEN_OWNER_QUERY, {"token_id": token_id})
+    if user is None:
+        raise RevokedTokenError
     g.current_user = user
-    g.current_token_id = token_id
     return user
 
 
 def get_current_user() -> User:
-    return cast(User, g.current_user)
+    return cast(User, g.get("current_user") or authenticate_token(get_current_token_id()))
+
+
+def get_prefetched_value() -> Any:
+    return g.prefetched_value
 
 
 def get_current_token_id() -> UUID:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from health_summit.accounts.badge_codes import generate_badge_code
@@ -60,6 +60,10 @@ class User(Base):
     @property
     def is_active(self) -> bool:
         return self.suspended_at is None and self.deleted_at is None
+
+
+# SQL counterpart of `User.is_active`.
+IS_ACTIVE_USER = and_(User.suspended_at.is_(None), User.deleted_at.is_(None))
 
 
 class AccessToken(Base):

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, exists, select
+from sqlalchemy import bindparam, exists, select
 
 from health_summit.accounts.models import User
 from health_summit.core.clock import get_now
@@ -15,8 +15,7 @@ from health_summit.extensions import db
 from health_summit.media.service import delete_media, get_uploaded_media_id
 from health_summit.programme.models import SessionSpeaker
 
-# SQL counterpart of `User.is_active`.
-IS_ACTIVE_USER = and_(User.suspended_at.is_(None), User.deleted_at.is_(None))
+IS_SPEAKER_QUERY = select(exists().where(SessionSpeaker.user_id == bindparam("user_id")))
 
 
 def get_user(user_id: UUID) -> User:
@@ -64,4 +63,4 @@ def invalidate_profile_lists(user: User) -> None:
 
 
 def is_session_speaker(user: User) -> bool:
-    return bool(db.session.scalar(select(exists().where(SessionSpeaker.user_id == user.id))))
+    return bool(db.session.scalar(IS_SPEAKER_QUERY, {"user_id": user.id}))

@@ -1,5 +1,7 @@
 """Issues and revokes access tokens."""
 
+import time
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from flask_jwt_extended import create_access_token, decode_token
@@ -13,6 +15,8 @@ from health_summit.extensions import db
 from health_summit.realtime.emit import emit_after_commit, get_token_room
 from health_summit.realtime.managers import REVOKED_EVENT
 
+MAX_CACHED_TOKEN_COUNT = 20_000
+
 
 def issue_token(user: User) -> str:
     token = AccessToken(id=uuid4(), user_id=user.id)
@@ -22,10 +26,20 @@ def issue_token(user: User) -> str:
 
 def decode_token_id(encoded_token: str) -> UUID:
     """Verify the signature and expiry of `encoded_token`, and return its `jti` claim."""
+    token_id, expiry_timestamp = read_verified_claims(encoded_token)
+    if expiry_timestamp <= time.time():
+        raise UnauthorizedError("invalid_token", "The token has expired.")
+    return token_id
+
+
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+def read_verified_claims(encoded_token: str) -> tuple[UUID, int]:
+    """Return the `jti` and `exp` claims. Revocation is checked in the database, never here."""
     try:
-        return UUID(decode_token(encoded_token)["jti"])
+        claims = decode_token(encoded_token)
     except (PyJWTError, JWTExtendedException, UnicodeError):
         raise UnauthorizedError("invalid_token", "The token is missing or invalid.") from None
+    return UUID(claims["jti"]), claims["exp"]
 
 
 def revoke_token(token_id: UUID) -> None:

@@ -6,8 +6,7 @@ from flask import current_app
 from gevent import get_hub
 from sqlalchemy import delete, select, update
 
-from health_summit.accounts.models import User
-from health_summit.accounts.service import IS_ACTIVE_USER
+from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.badges.models import BadgeExport, BadgeExportStatus
 from health_summit.badges.pdf import Badge, render_badges
 from health_summit.core.clock import get_now

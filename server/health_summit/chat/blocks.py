@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from health_summit.accounts.models import User
 from health_summit.accounts.service import get_user
 from health_summit.chat.models import Block
+from health_summit.core.queries import execute_write
 from health_summit.errors import ConflictError
 from health_summit.extensions import db
 from health_summit.realtime.emit import emit_after_commit, get_user_room
@@ -23,6 +24,7 @@ BLOCKED_USERS_QUERY = (
     .where(Block.blocker_id == bindparam("user_id"))
     .order_by(User.name, User.id)
 )
+INSERT_BLOCK = insert(Block).on_conflict_do_nothing()
 
 
 def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
@@ -37,9 +39,7 @@ def list_blocked_users(blocker: User) -> Sequence[User]:
 def block_user(blocker: User, blocked_id: UUID) -> None:
     if get_user(blocked_id).id == blocker.id:
         raise ConflictError("own_account", "A user cannot block their own account.")
-    db.session.execute(
-        insert(Block).values(blocker_id=blocker.id, blocked_id=blocked_id).on_conflict_do_nothing()
-    )
+    execute_write(INSERT_BLOCK, blocker_id=blocker.id, blocked_id=blocked_id)
     emit_after_commit("blocks:changed", {}, get_user_room(blocker.id))
 
 

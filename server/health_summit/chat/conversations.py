@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
@@ -12,16 +12,19 @@ from health_summit.chat.permissions import (
     find_direct_message_refusal,
     require_direct_message_permission,
 )
-from health_summit.core.queries import get_or_raise
+from health_summit.core.queries import execute_write, get_or_raise
 from health_summit.errors import NotFoundError
 from health_summit.extensions import db
+
+INSERT_CONVERSATION = insert(Conversation).on_conflict_do_nothing()
+PAIR_QUERY = select(Conversation).filter_by(
+    first_user_id=bindparam("first_user_id"), second_user_id=bindparam("second_user_id")
+)
 
 
 def create_general_conversation() -> None:
     """Insert General's row, which does not exist before its first use."""
-    db.session.execute(
-        insert(Conversation).values(id=GENERAL_CONVERSATION_ID).on_conflict_do_nothing()
-    )
+    execute_write(INSERT_CONVERSATION, id=GENERAL_CONVERSATION_ID)
 
 
 def get_conversation(viewer: User, conversation_id: UUID) -> Conversation:
@@ -50,12 +53,11 @@ def open_direct_conversation(viewer: User, other_user_id: UUID) -> Conversation:
     other_user = get_or_raise(User, other_user_id)
     first_user_id, second_user_id = sorted((viewer.id, other_user.id))
     pair = {"first_user_id": first_user_id, "second_user_id": second_user_id}
-    pair_query = select(Conversation).filter_by(**pair)
-    if conversation := db.session.scalar(pair_query):
+    if conversation := db.session.scalar(PAIR_QUERY, pair):
         return conversation
     require_direct_message_permission(viewer, other_user)
-    db.session.execute(insert(Conversation).values(pair).on_conflict_do_nothing())
-    return db.session.scalars(pair_query).one()
+    execute_write(INSERT_CONVERSATION, **pair)
+    return db.session.scalars(PAIR_QUERY, pair).one()
 
 
 def describe_conversation(viewer: User, conversation: Conversation) -> dict[str, Any]:

@@ -1,6 +1,6 @@
 """Who may send a direct message to whom."""
 
-from sqlalchemy import exists, select, tuple_
+from sqlalchemy import Uuid, and_, bindparam, exists, or_, select
 
 from health_summit.accounts.models import User
 from health_summit.chat.models import Block, Conversation, Message
@@ -8,6 +8,14 @@ from health_summit.errors import ForbiddenError
 from health_summit.extensions import db
 from health_summit.leads.models import ContactWithdrawal
 from health_summit.leads.permissions import has_active_lead
+
+SENDER_ID, RECIPIENT_ID = (bindparam(name, type_=Uuid) for name in ("sender_id", "recipient_id"))
+BLOCKER_IDS_QUERY = select(Block.blocker_id).where(
+    or_(
+        and_(Block.blocker_id == SENDER_ID, Block.blocked_id == RECIPIENT_ID),
+        and_(Block.blocker_id == RECIPIENT_ID, Block.blocked_id == SENDER_ID),
+    )
+)
 
 
 def require_direct_message_permission(sender: User, recipient: User) -> None:
@@ -27,9 +35,8 @@ def find_direct_message_refusal(sender: User, recipient: User) -> str | None:
 
 
 def find_block_refusal(sender: User, recipient: User) -> str | None:
-    directions = [(sender.id, recipient.id), (recipient.id, sender.id)]
-    is_between_users = tuple_(Block.blocker_id, Block.blocked_id).in_(directions)
-    blocker_ids = set(db.session.scalars(select(Block.blocker_id).where(is_between_users)))
+    parameters = {"sender_id": sender.id, "recipient_id": recipient.id}
+    blocker_ids = set(db.session.scalars(BLOCKER_IDS_QUERY, parameters))
     if sender.id in blocker_ids:
         return "recipient_blocked"
     return "blocked_by_recipient" if blocker_ids else None

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
 from health_summit.chat.models import Conversation, ReadMark
-from health_summit.extensions import db
+from health_summit.core.queries import execute_write
 
 NEW_MARK = insert(ReadMark)
 ADVANCE_MARK = NEW_MARK.on_conflict_do_update(
@@ -16,9 +16,5 @@ ADVANCE_MARK = NEW_MARK.on_conflict_do_update(
 
 def mark_read(user: User, conversation: Conversation, sequence: int) -> None:
     """Advance the mark of `user` to `sequence`. It never moves back or past the last message."""
-    mark = {
-        "user_id": user.id,
-        "conversation_id": conversation.id,
-        "sequence": min(sequence, conversation.last_sequence),
-    }
-    db.session.execute(ADVANCE_MARK, mark)
+    sequence = min(sequence, conversation.last_sequence)
+    execute_write(ADVANCE_MARK, user_id=user.id, conversation_id=conversation.id, sequence=sequence)

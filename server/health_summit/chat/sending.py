@@ -13,6 +13,7 @@ from health_summit.chat.models import Conversation, ConversationType, Message
 from health_summit.chat.permissions import require_direct_message_permission
 from health_summit.chat.publishing import emit_messages
 from health_summit.core.clock import get_now
+from health_summit.core.transaction import use_autocommit
 from health_summit.errors import ApiError, ConflictError
 from health_summit.extensions import db, limiter
 
@@ -85,7 +86,7 @@ def append_message(author: User, message_id: UUID, conversation_id: UUID, text: 
     itself; otherwise a worker would hold it for as long as a broadcast delays its COMMIT.
     """
     db.session.commit()
-    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    use_autocommit()
     values = {
         "id": message_id,
         "conversation_id": conversation_id,

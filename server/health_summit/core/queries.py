@@ -1,7 +1,9 @@
 """Query helpers."""
 
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
+
+from sqlalchemy import CursorResult, Executable
 
 from health_summit.core.models import Base
 from health_summit.errors import NotFoundError
@@ -16,3 +18,12 @@ def get_or_raise(model: type[ModelT], row_id: UUID) -> ModelT:
     if row is None:
         raise NotFoundError(model.__name__)
     return row
+
+
+def execute_write(statement: Executable, **parameters: object) -> CursorResult[*tuple[Any, ...]]:
+    """Flush, and run an INSERT, UPDATE or DELETE `statement` that was built once, at import.
+
+    It bypasses the ORM, which costs more than the statement itself, so loaded rows are not updated.
+    """
+    db.session.flush()
+    return db.session.connection().execute(statement, parameters)

@@ -5,6 +5,8 @@ from datetime import UTC, datetime
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate
+from marshmallow.utils import get_value
+from sqlalchemy import Row
 
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 
@@ -27,6 +29,12 @@ class ResponseSchema(RequestSchema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        # The default tries `obj[attr]` first, which raises for each field of each result row.
+        if type(obj) is Row:
+            return getattr(obj, attr, default)
+        return get_value(obj, attr, default)
 
 
 class Text(fields.String):

@@ -11,12 +11,12 @@ from threading import Lock
 from uuid import UUID, uuid4
 
 from flask import Response, request
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from health_summit.core.models import Base
-from health_summit.core.transaction import run_before_commit
+from health_summit.core.transaction import commit_transaction, run_before_commit
 from health_summit.extensions import db
 from health_summit.realtime.emit import GENERAL_ROOM, emit_after_commit
 
@@ -44,13 +44,20 @@ class CachedBody:
     gzip_bytes: bytes
 
 
+VERSION_QUERY = select(ListVersion.version).where(ListVersion.name == bindparam("name"))
+
 cached_bodies: dict[SharedList, CachedBody] = {}
 rebuild_locks: defaultdict[SharedList, Lock] = defaultdict(Lock)
 
 
+def select_list_version(name: SharedList) -> ColumnElement[UUID]:
+    """Return the version of list `name` as a subquery. It is null before the list's first use."""
+    return select(ListVersion.version).where(ListVersion.name == name).scalar_subquery()
+
+
 def get_list_version(name: SharedList) -> UUID:
     """Return the current version of list `name`, which changes with every invalidation."""
-    version = db.session.scalar(select(ListVersion.version).where(ListVersion.name == name))
+    version = db.session.scalar(VERSION_QUERY, {"name": name})
     return version or replace_list_version(name)
 
 
@@ -77,26 +84,39 @@ def publish_list_change(name: SharedList) -> None:
         emit_after_commit("list:changed", {"name": name}, GENERAL_ROOM)
 
 
-def build_list_response(name: SharedList, serialize: Callable[[], object]) -> Response:
-    """Return list `name` with an ETag. `serialize` runs only after the list has changed."""
-    version = get_list_version(name)
-    response = Response(mimetype="application/json")
-    response.set_etag(version.hex, weak=True)
-    response.headers["Cache-Control"] = "private, no-cache"
-    response.headers["Vary"] = "Accept-Encoding"
-    if request.if_none_match.contains_weak(version.hex):
-        response.status_code = 304
-        return response
-
+def get_cached_body(name: SharedList, version: UUID, serialize: Callable[[], object]) -> CachedBody:
+    """Return list `name` at `version` or later. `serialize` runs only after a change."""
+    body = cached_bodies.get(name)
+    if body and body.version == version:
+        return body
+    # The holder of the lock needs a connection, so no request may hold one while it waits.
+    commit_transaction()
     with rebuild_locks[name]:
+        version = get_list_version(name)
         body = cached_bodies.get(name)
         if body is None or body.version != version:
             json_bytes = json.dumps(serialize(), separators=(",", ":")).encode()
             body = cached_bodies[name] = CachedBody(version, gzip.compress(json_bytes, 5))
+    return body
 
-    if request.accept_encodings["gzip"]:
-        response.content_encoding = "gzip"
-        response.set_data(body.gzip_bytes)
+
+def build_list_response(
+    name: SharedList, serialize: Callable[[], object], prefetched_version: UUID | None = None
+) -> Response:
+    """Return list `name`, or 304 if the request's ETag is current."""
+    version = prefetched_version or get_list_version(name)
+    response = Response(mimetype="application/json")
+    if request.if_none_match.contains_weak(version.hex):
+        response.status_code = 304
     else:
-        response.set_data(gzip.decompress(body.gzip_bytes))
+        body = get_cached_body(name, version, serialize)
+        version = body.version
+        if request.accept_encodings["gzip"]:
+            response.content_encoding = "gzip"
+            response.set_data(body.gzip_bytes)
+        else:
+            response.set_data(gzip.decompress(body.gzip_bytes))
+    response.set_etag(version.hex, weak=True)
+    response.headers["Cache-Control"] = "private, no-cache"
+    response.headers["Vary"] = "Accept-Encoding"
     return response

@@ -1,13 +1,36 @@
 """One transaction per request, socket event or task, with side effects after the commit."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager
+from typing import Any
 
 from flask import Response, current_app
+from sqlalchemy import Executable, Row
 
 from health_summit.extensions import db
 
 Callback = Callable[[], object]
+
+AUTOCOMMIT: dict[str, Any] = {"isolation_level": "AUTOCOMMIT"}
+
+
+def use_autocommit() -> None:
+    """Send no BEGIN and COMMIT until the session's next commit. Call it before the first query.
+
+    It suits code that only reads: under READ COMMITTED, each query has its own snapshot anyway.
+    """
+    db.session.connection(execution_options=AUTOCOMMIT)
+
+
+def fetch_without_session(
+    query: Executable, parameters: Mapping[str, Any]
+) -> Row[*tuple[Any, ...]] | None:
+    """Return the first row of `query`, at half the cost of a session that runs only this query.
+
+    Call it only while the session holds no connection: waiting for a second one can deadlock.
+    """
+    with db.engine.connect() as connection:
+        return connection.execution_options(**AUTOCOMMIT).execute(query, parameters).first()
 
 
 def run_before_commit(key: str, callback: Callback) -> None:
@@ -51,6 +74,8 @@ def open_transaction() -> Iterator[None]:
 
 
 def finish_request_transaction(response: Response) -> Response:
+    if not db.session.registry.has():
+        return response
     if response.status_code < 400:
         commit_transaction()
     else:

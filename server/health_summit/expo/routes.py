@@ -4,8 +4,8 @@ from uuid import UUID
 from flask import Response
 from flask_smorest import Blueprint
 
-from health_summit.accounts.access import get_current_user
-from health_summit.core.shared_lists import SharedList, build_list_response
+from health_summit.accounts.access import get_current_user, get_prefetched_value, prefetch_value
+from health_summit.core.shared_lists import SharedList, build_list_response, select_list_version
 from health_summit.expo import editing, service
 from health_summit.expo.models import Exhibitor
 from health_summit.expo.schemas import (
@@ -20,11 +20,14 @@ blueprint = Blueprint("expo", __name__)
 
 
 @blueprint.get("/exhibitors")
+@prefetch_value(select_list_version(SharedList.EXHIBITORS))
 @blueprint.response(200, ExhibitorSchema(many=True))
 def list_exhibitors() -> Response:
     """List every exhibitor with its team, by name."""
     return build_list_response(
-        SharedList.EXHIBITORS, lambda: ExhibitorSchema(many=True).dump(service.list_exhibitors())
+        SharedList.EXHIBITORS,
+        lambda: ExhibitorSchema(many=True).dump(service.list_exhibitors()),
+        get_prefetched_value(),
     )
 
 

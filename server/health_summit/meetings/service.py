@@ -6,8 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, case, exists, or_, select
 
-from health_summit.accounts.models import User
-from health_summit.accounts.service import IS_ACTIVE_USER
+from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.core.clock import get_now
 from health_summit.extensions import db
 from health_summit.meetings.models import Meeting, MeetingStatus

@@ -8,8 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, cast, select
 
-from health_summit.accounts.models import User
-from health_summit.accounts.service import IS_ACTIVE_USER
+from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.core.shared_lists import SharedList, get_list_version
 from health_summit.extensions import db
 from health_summit.media.urls import build_media_url

@@ -4,8 +4,8 @@ from uuid import UUID
 from flask import Response, jsonify
 from flask_smorest import Blueprint
 
-from health_summit.accounts.access import get_current_user
-from health_summit.core.shared_lists import SharedList, build_list_response
+from health_summit.accounts.access import get_current_user, get_prefetched_value, prefetch_value
+from health_summit.core.shared_lists import SharedList, build_list_response, select_list_version
 from health_summit.networking import matches, profiles
 from health_summit.networking.directory import get_directory
 from health_summit.networking.schemas import DirectoryEntrySchema, MatchSchema, PublicProfileSchema
@@ -14,10 +14,13 @@ blueprint = Blueprint("networking", __name__)
 
 
 @blueprint.get("/directory")
+@prefetch_value(select_list_version(SharedList.DIRECTORY))
 @blueprint.response(200, DirectoryEntrySchema(many=True))
 def list_directory() -> Response:
     """List everyone who has joined networking, by name."""
-    return build_list_response(SharedList.DIRECTORY, lambda: list(get_directory().entries.values()))
+    return build_list_response(
+        SharedList.DIRECTORY, lambda: list(get_directory().entries.values()), get_prefetched_value()
+    )
 
 
 @blueprint.get("/matches")

@@ -7,8 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from health_summit.accounts.models import Role, User
-from health_summit.accounts.service import IS_ACTIVE_USER
+from health_summit.accounts.models import IS_ACTIVE_USER, Role, User
 from health_summit.core.jobs import enqueue_after_commit
 from health_summit.core.mail import send_mail_after_commit
 from health_summit.errors import ConflictError

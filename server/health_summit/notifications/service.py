@@ -6,8 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
-from health_summit.accounts.models import User
-from health_summit.accounts.service import IS_ACTIVE_USER
+from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.core.clock import get_now
 from health_summit.core.mail import send_mail_after_commit
 from health_summit.extensions import db

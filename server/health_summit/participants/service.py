@@ -8,8 +8,8 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.exc import IntegrityError
 
 from health_summit.accounts.badge_codes import generate_badge_code
-from health_summit.accounts.models import DeletedEmail, RetiredBadgeCode, Role, User
-from health_summit.accounts.service import IS_ACTIVE_USER, invalidate_profile_lists
+from health_summit.accounts.models import IS_ACTIVE_USER, DeletedEmail, RetiredBadgeCode, Role, User
+from health_summit.accounts.service import invalidate_profile_lists
 from health_summit.accounts.tokens import revoke_user_access
 from health_summit.core.clock import get_now
 from health_summit.core.hashing import compute_keyed_hash

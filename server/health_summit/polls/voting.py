@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
+from health_summit.core.queries import execute_write
 from health_summit.errors import ConflictError, InvalidInputError, NotFoundError
 from health_summit.extensions import db
 from health_summit.polls.events import results_coalescer
@@ -31,8 +32,9 @@ def cast_vote(user: User, poll_id: UUID, option_id: UUID) -> PollResults:
     counts_by_option = {option.option_id: option.vote_count for option in results.options}
     if option_id not in counts_by_option:
         raise InvalidInputError({"optionId": ["Not an option of this poll."]}, "unknown_option")
-    vote = {"poll_id": poll_id, "user_id": user.id, "option_id": option_id}
-    if db.session.scalar(INSERT_VOTE, vote) is None:
+    if not execute_write(
+        INSERT_VOTE, poll_id=poll_id, user_id=user.id, option_id=option_id
+    ).first():
         raise ConflictError("already_voted", "The user has already voted in this poll.")
 
     results_coalescer.mark_after_commit(poll_id)

@@ -39,11 +39,34 @@ def update_session(
     A move that gives someone two overlapping seats raises the conflict `seats_would_overlap`,
     which lists them. With `release_overlapping_seats`, they lose the seat in `session` instead.
     """
-    seats.lock_seats()
+    affects_seats = lock_for_change(session, changes)
     before = SessionSnapshot.from_session(session)
     with db.session.no_autoflush:
         apply_values(session, changes)
+    if affects_seats:
+        update_seats(session, before, release_overlapping_seats)
+    else:
+        notify_session_change(session, before, ())
+    invalidate_list(SharedList.SESSIONS)
+    return session
 
+
+def lock_for_change(session: Session, changes: Mapping[str, Any]) -> bool:
+    """Lock and reload `session`. Return whether it is a workshop, before or after `changes`."""
+    if SessionType.WORKSHOP not in (session.type, changes.get("type")):
+        db.session.flush()
+        db.session.refresh(session, with_for_update={"key_share": True})
+        # A concurrent edit can have made it a workshop.
+        if session.type is not SessionType.WORKSHOP:
+            return False
+    seats.lock_seats()
+    return True
+
+
+def update_seats(
+    session: Session, before: SessionSnapshot, release_overlapping_seats: bool
+) -> None:
+    """Move or release the seats of the changed `session`, and notify those affected."""
     if session.is_cancelled:
         lost_reservations = seats.list_reservations(session.id)
     else:
@@ -61,8 +84,6 @@ def update_session(
         waitlist.emit_position_change(session.id)
         db.session.execute(delete(WaitlistEntry).filter_by(session_id=session.id))
     waitlist.promote_waiting_users()
-    invalidate_list(SharedList.SESSIONS)
-    return session
 
 
 def list_overlapped_reservations(

@@ -3,9 +3,8 @@ from uuid import UUID
 from flask import Response
 from flask_smorest import Blueprint
 
-from health_summit.accounts.access import get_current_user
-from health_summit.core.queries import get_or_raise
-from health_summit.core.shared_lists import SharedList, build_list_response
+from health_summit.accounts.access import get_current_user, get_prefetched_value, prefetch_value
+from health_summit.core.shared_lists import SharedList, build_list_response, select_list_version
 from health_summit.programme import schedule, service
 from health_summit.programme.models import Session
 from health_summit.programme.schemas import ScheduleSchema, SessionDetailSchema, SessionSchema
@@ -14,11 +13,14 @@ blueprint = Blueprint("programme", __name__)
 
 
 @blueprint.get("/sessions")
+@prefetch_value(select_list_version(SharedList.SESSIONS))
 @blueprint.response(200, SessionSchema(many=True))
 def list_sessions() -> Response:
     """List the whole programme by start time."""
     return build_list_response(
-        SharedList.SESSIONS, lambda: SessionSchema(many=True).dump(service.list_sessions())
+        SharedList.SESSIONS,
+        lambda: SessionSchema(many=True).dump(service.list_sessions()),
+        get_prefetched_value(),
     )
 
 
@@ -26,7 +28,7 @@ def list_sessions() -> Response:
 @blueprint.response(200, SessionDetailSchema)
 def get_session(session_id: UUID) -> Session:
     """Return one session with its current seat count."""
-    return get_or_raise(Session, session_id)
+    return service.get_session_with_speakers(session_id)
 
 
 @blueprint.get("/me/schedule")

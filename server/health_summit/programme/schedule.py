@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Row
@@ -10,13 +11,13 @@ from health_summit.accounts.models import User
 from health_summit.core.queries import get_or_raise
 from health_summit.errors import ConflictError
 from health_summit.programme import service
-from health_summit.programme.models import ScheduleItem, Session
+from health_summit.programme.models import Session
 from health_summit.workshops import seats, waitlist
 
 
 @dataclass(frozen=True)
 class Schedule:
-    items: Sequence[ScheduleItem]
+    items: Sequence[Row[UUID, datetime]]
     reserved_session_ids: Sequence[UUID]
     waitlist: Sequence[Row[UUID, int]]
 

@@ -9,7 +9,6 @@ from health_summit.accounts.access import get_current_user
 from health_summit.core.json_lists import build_json_response
 from health_summit.extensions import limiter
 from health_summit.questions import service, views
-from health_summit.questions.models import Question
 from health_summit.questions.schemas import (
     QuestionCountSchema,
     QuestionInputSchema,
@@ -49,14 +48,14 @@ def ask_question(values: dict[str, Any], session_id: UUID) -> QuestionView:
 
 @blueprint.put("/questions/<uuid:question_id>/upvote")
 @blueprint.response(200, UpvoteTotalSchema)
-def add_upvote(question_id: UUID) -> Question:
+def add_upvote(question_id: UUID) -> object:
     """Upvote another user's question. Idempotent."""
     return service.set_upvote(get_current_user(), question_id, is_upvoted=True)
 
 
 @blueprint.delete("/questions/<uuid:question_id>/upvote")
 @blueprint.response(200, UpvoteTotalSchema)
-def remove_upvote(question_id: UUID) -> Question:
+def remove_upvote(question_id: UUID) -> object:
     """Take an upvote back. Idempotent."""
     return service.set_upvote(get_current_user(), question_id, is_upvoted=False)
 

@@ -2,22 +2,43 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
-from health_summit.core.queries import get_or_raise
+from health_summit.core.queries import execute_write, get_or_raise
 from health_summit.errors import ConflictError, ForbiddenError, NotFoundError
 from health_summit.extensions import db
 from health_summit.programme.models import Session, SessionType
-from health_summit.programme.service import can_moderate_session
+from health_summit.programme.service import can_moderate_session, get_session_with_speakers
 from health_summit.questions.events import emit_question, upvote_coalescer
 from health_summit.questions.models import Question, QuestionStatus, Upvote
 from health_summit.questions.views import IS_VISIBLE
 
 MAX_QUESTIONS_PER_SESSION = 500
 MAX_QUESTIONS_PER_AUTHOR = 20
+
+INSERT_QUESTION = insert(Question).on_conflict_do_nothing().returning(Question.id)
+QUESTION_COUNTS_QUERY = select(
+    func.count().filter(IS_VISIBLE),
+    func.count().filter(Question.author_id == bindparam("author_id")),
+).where(Question.session_id == bindparam("session_id"))
+INSERT_UPVOTE = insert(Upvote).on_conflict_do_nothing().returning(Upvote.question_id)
+DELETE_UPVOTE = (
+    delete(Upvote)
+    .filter_by(user_id=bindparam("user_id"), question_id=bindparam("question_id"))
+    .returning(Upvote.question_id)
+)
+ADJUST_UPVOTE_TOTAL = (
+    update(Question)
+    .filter_by(id=bindparam("question_id"))
+    .values(
+        upvote_count=Question.upvote_count + bindparam("change"),
+        upvote_version=Question.upvote_version + 1,
+    )
+    .returning(Question.id, Question.upvote_count, Question.upvote_version)
+)
 
 
 def ask_question(author: User, session_id: UUID, *, text: str, anonymous: bool) -> UUID:
@@ -27,10 +48,8 @@ def ask_question(author: User, session_id: UUID, *, text: str, anonymous: bool) 
         raise ConflictError("questions_unavailable", "A break or cancelled session has no Q&A.")
 
     unique_values = {"session_id": session_id, "author_id": author.id, "text": text}
-    question_id = db.session.scalar(
-        insert(Question).on_conflict_do_nothing().returning(Question.id),
-        unique_values | {"anonymous": anonymous},
-    )
+    result = execute_write(INSERT_QUESTION, anonymous=anonymous, **unique_values)
+    question_id: UUID | None = result.scalar()
     if question_id:
         require_question_limits(author, session_id)
         emit_question("question:new", question_id)
@@ -43,11 +62,8 @@ def ask_question(author: User, session_id: UUID, *, text: str, anonymous: bool) 
 
 
 def require_question_limits(author: User, session_id: UUID) -> None:
-    visible_count, author_count = db.session.execute(
-        select(
-            func.count().filter(IS_VISIBLE), func.count().filter(Question.author_id == author.id)
-        ).where(Question.session_id == session_id)
-    ).one()
+    parameters = {"author_id": author.id, "session_id": session_id}
+    visible_count, author_count = db.session.execute(QUESTION_COUNTS_QUERY, parameters).one()
     for code, count, limit in (
         ("author_question_limit", author_count, MAX_QUESTIONS_PER_AUTHOR),
         ("session_question_limit", visible_count, MAX_QUESTIONS_PER_SESSION),
@@ -57,33 +73,20 @@ def require_question_limits(author: User, session_id: UUID) -> None:
             raise ConflictError(code, message, details={"limit": limit})
 
 
-def set_upvote(user: User, question_id: UUID, *, is_upvoted: bool) -> Question:
-    """Add or remove the upvote of `user`. Idempotent."""
+def set_upvote(user: User, question_id: UUID, *, is_upvoted: bool) -> object:
+    """Add or remove the upvote of `user`, and return the question's total. Idempotent."""
     question = get_or_raise(Question, question_id)
     if question.status is QuestionStatus.HIDDEN:
         raise NotFoundError("Question")
     if question.author_id == user.id:
         raise ForbiddenError("own_question", "The author cannot upvote their own question.")
 
-    upvote = {"user_id": user.id, "question_id": question_id}
-    statement = (
-        insert(Upvote).values(upvote).on_conflict_do_nothing()
-        if is_upvoted
-        else delete(Upvote).filter_by(**upvote)
-    )
-    if db.session.scalar(statement.returning(Upvote.question_id)) is None:
+    statement = INSERT_UPVOTE if is_upvoted else DELETE_UPVOTE
+    if not execute_write(statement, user_id=user.id, question_id=question_id).first():
         return question
     upvote_coalescer.mark_after_commit(question_id)
-    return db.session.scalars(
-        update(Question)
-        .filter_by(id=question_id)
-        .values(
-            upvote_count=Question.upvote_count + (1 if is_upvoted else -1),
-            upvote_version=Question.upvote_version + 1,
-        )
-        .returning(Question),
-        execution_options={"populate_existing": True, "synchronize_session": False},
-    ).one()
+    change = 1 if is_upvoted else -1
+    return execute_write(ADJUST_UPVOTE_TOTAL, question_id=question_id, change=change).one()
 
 
 def set_question_status(moderator: User, question_id: UUID, status: QuestionStatus) -> None:
@@ -91,7 +94,7 @@ def set_question_status(moderator: User, question_id: UUID, status: QuestionStat
     question = db.session.get(Question, question_id, with_for_update={"key_share": True})
     if question is None:
         raise NotFoundError("Question")
-    if not can_moderate_session(moderator, get_or_raise(Session, question.session_id)):
+    if not can_moderate_session(moderator, get_session_with_speakers(question.session_id)):
         raise ForbiddenError("moderator_only", "Only speakers and organizers can moderate.")
     if status is question.status:
         return

@@ -4,19 +4,20 @@ from dataclasses import dataclass
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, true, update
+from sqlalchemy import Boolean, bindparam, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import load_only
 
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import get_or_raise
+from health_summit.core.queries import execute_write
 from health_summit.errors import ConflictError, ForbiddenError
 from health_summit.event.models import Event
 from health_summit.event.service import get_event
 from health_summit.extensions import db
 from health_summit.programme.models import Session, SessionType
+from health_summit.programme.service import get_session_with_speakers
 from health_summit.ratings.models import Rating
 
 LATE_SESSION_EDIT_PERIOD = timedelta(hours=1)
@@ -29,6 +30,16 @@ OWN_RATINGS_QUERY = (
     .where(Rating.user_id == bindparam("user_id"))
     .order_by(Session.start)
 )
+NEW_RATING = insert(Rating)
+IS_UNCHANGED = (Rating.stars == NEW_RATING.excluded.stars) & (
+    Rating.comment == NEW_RATING.excluded.comment
+)
+UPSERT_RATING = NEW_RATING.on_conflict_do_update(
+    index_elements=[Rating.user_id, Rating.session_id],
+    set_={"stars": NEW_RATING.excluded.stars, "comment": NEW_RATING.excluded.comment},
+    # After the deadline only an identical request, which is a retry, matches the stored row.
+    where=IS_UNCHANGED | bindparam("is_editable", type_=Boolean),
+).returning(Rating.stars)
 
 
 @dataclass(frozen=True)
@@ -55,24 +66,12 @@ def list_own_ratings(user: User) -> list[OwnRating]:
 
 def rate_session(user: User, session_id: UUID, *, stars: int, comment: str) -> OwnRating:
     """Store the first rating of `user` for the session, or replace it before the deadline."""
-    session = get_or_raise(Session, session_id)
+    session = get_session_with_speakers(session_id)
     require_rateable(user, session)
     deadline = get_edit_deadline(get_event(), session.day, session.end)
 
-    values = {"stars": stars, "comment": comment}
-    # After the deadline only an identical request, which is a retry, matches the stored row.
-    is_unchanged = (Rating.stars == stars) & (Rating.comment == comment)
-    statement = (
-        insert(Rating)
-        .values(user_id=user.id, session_id=session_id, **values)
-        .on_conflict_do_update(
-            index_elements=[Rating.user_id, Rating.session_id],
-            set_=values,
-            where=None if get_now() < deadline else is_unchanged,
-        )
-        .returning(Rating.stars)
-    )
-    if db.session.scalar(statement) is None:
+    values = {"user_id": user.id, "session_id": session_id, "stars": stars, "comment": comment}
+    if not execute_write(UPSERT_RATING, is_editable=get_now() < deadline, **values).first():
         raise ConflictError("rating_locked", f"The rating was editable until {deadline}.")
     return OwnRating(session_id, stars, comment, deadline)
 

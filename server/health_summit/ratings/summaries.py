@@ -4,14 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from health_summit.accounts.models import User
-from health_summit.core.queries import get_or_raise
 from health_summit.errors import ForbiddenError
 from health_summit.extensions import db
 from health_summit.programme.models import Session, SessionType
-from health_summit.programme.service import can_moderate_session
+from health_summit.programme.service import can_moderate_session, get_session_with_speakers
 from health_summit.questions.models import Question, QuestionStatus
 from health_summit.ratings.models import MAX_STARS, MIN_STARS, Rating
 
@@ -32,6 +31,17 @@ FEEDBACK_QUERY = (
     .group_by(Session.id)
     .order_by(Session.start, Session.room, Session.id)
 )
+SPEAKER_FEEDBACK_QUERY = FEEDBACK_QUERY.where(
+    Session.speaker_links.any(user_id=bindparam("user_id"))
+)
+IS_OF_SESSION = Rating.session_id == bindparam("session_id")
+STAR_COUNTS_QUERY = select(Rating.stars, func.count()).where(IS_OF_SESSION).group_by(Rating.stars)
+# Ordered by content, because the order of submission could identify a rater.
+COMMENTS_QUERY = (
+    select(Rating.stars, Rating.comment)
+    .where(IS_OF_SESSION, Rating.comment != "")
+    .order_by(Rating.stars.desc(), Rating.comment)
+)
 
 
 @dataclass(frozen=True)
@@ -47,21 +57,15 @@ def list_all_feedback() -> Sequence[object]:
 
 
 def list_speaker_feedback(speaker: User) -> Sequence[object]:
-    query = FEEDBACK_QUERY.where(Session.speaker_links.any(user_id=speaker.id))
-    return db.session.execute(query).all()
+    return db.session.execute(SPEAKER_FEEDBACK_QUERY, {"user_id": speaker.id}).all()
 
 
 def get_rating_summary(user: User, session_id: UUID) -> RatingSummary:
-    if not can_moderate_session(user, get_or_raise(Session, session_id)):
+    if not can_moderate_session(user, get_session_with_speakers(session_id)):
         raise ForbiddenError("moderator_only", "Only speakers and organizers can read ratings.")
-    counts_query = select(Rating.stars, func.count()).filter_by(session_id=session_id)
-    counts_by_stars = dict(db.session.execute(counts_query.group_by(Rating.stars)).all())
-    # Ordered by content, because the order of submission could identify a rater.
-    comments = db.session.execute(
-        select(Rating.stars, Rating.comment)
-        .where(Rating.session_id == session_id, Rating.comment != "")
-        .order_by(Rating.stars.desc(), Rating.comment)
-    ).all()
+    parameters = {"session_id": session_id}
+    counts_by_stars = dict(db.session.execute(STAR_COUNTS_QUERY, parameters).all())
+    comments = db.session.execute(COMMENTS_QUERY, parameters).all()
     rating_count = sum(counts_by_stars.values())
     star_total = sum(stars * count for stars, count in counts_by_stars.items())
     return RatingSummary(

@@ -7,7 +7,7 @@ from flask import current_app, session
 from flask_socketio import ConnectionRefusedError, join_room
 from marshmallow import Schema, ValidationError
 
-from health_summit.accounts.access import authenticate_token
+from health_summit.accounts.access import authenticate_token, get_token_owner_id
 from health_summit.accounts.tokens import decode_token_id
 from health_summit.core.transaction import open_transaction
 from health_summit.errors import ApiError, InvalidInputError, UnauthorizedError, flatten_messages
@@ -24,12 +24,12 @@ def accept_connection(auth: object = None) -> None:
         token_id = decode_token_id(encoded_token if isinstance(encoded_token, str) else "")
         # Joined before the lookup, so that a concurrent revocation reaches this socket.
         join_room(get_token_room(token_id))
-        user = authenticate_token(token_id)
+        user_id = get_token_owner_id(token_id)
     except UnauthorizedError as error:
         raise ConnectionRefusedError(error.body["code"]) from None
     session["token_id"] = token_id
     join_room(GENERAL_ROOM)
-    join_room(get_user_room(user.id))
+    join_room(get_user_room(user_id))
 
 
 def handle_event(event_name: str, schema: type[Schema]) -> Callable[[EventHandler], EventHandler]:

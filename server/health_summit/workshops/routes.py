@@ -3,10 +3,11 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
-from health_summit.accounts.access import get_current_user
+from health_summit.accounts.access import get_current_user, get_prefetched_value, prefetch_value
 from health_summit.workshops import service
 from health_summit.workshops.models import Reservation
 from health_summit.workshops.schemas import ReservationSchema, SeatCountSchema
+from health_summit.workshops.seats import WorkshopFullError
 
 blueprint = Blueprint("workshops", __name__)
 
@@ -19,9 +20,13 @@ def list_seat_counts() -> Sequence[object]:
 
 
 @blueprint.post("/sessions/<uuid:session_id>/reservation")
+@prefetch_value(service.IS_FULL_FOR_USER)
 @blueprint.response(200, ReservationSchema)
 def reserve_seat(session_id: UUID) -> Reservation:
     """Reserve a seat. Idempotent; 409 when the workshop is full."""
+    # A rush for a workshop's seats consists mostly of these refusals.
+    if get_prefetched_value():
+        raise WorkshopFullError
     return service.reserve_seat(get_current_user(), session_id)
 
 

@@ -4,10 +4,12 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
+from health_summit.core.queries import execute_write
 from health_summit.errors import ConflictError
 from health_summit.extensions import db
 from health_summit.programme.models import Session
@@ -16,6 +18,25 @@ from health_summit.workshops.models import Reservation, ReservationStatus, Waitl
 
 SEATS_LOCK_KEY = 1
 IS_CONFIRMED = Reservation.status == ReservationStatus.CONFIRMED
+
+LOCK_QUERY = select(func.pg_advisory_xact_lock(SEATS_LOCK_KEY))
+USER_SEATS_QUERY = select(Reservation).where(
+    Reservation.user_id == bindparam("user_id"), IS_CONFIRMED
+)
+SEAT_QUERY = USER_SEATS_QUERY.where(Reservation.session_id == bindparam("session_id"))
+OVERLAPPING_SEAT_QUERY = USER_SEATS_QUERY.where(
+    Reservation.during.overlaps(bindparam("during"))
+).limit(1)
+RESERVED_SESSION_IDS_QUERY = USER_SEATS_QUERY.with_only_columns(Reservation.session_id)
+TAKE_SEAT = (
+    update(Session)
+    .where(Session.id == bindparam("session_id"), Session.reserved_count < Session.capacity)
+    .values(reserved_count=Session.reserved_count + 1)
+    .returning(Session.reserved_count)
+)
+DELETE_WAITLIST_ENTRY = delete(WaitlistEntry).filter_by(
+    user_id=bindparam("user_id"), session_id=bindparam("session_id")
+)
 
 
 class WorkshopFullError(ConflictError):
@@ -29,7 +50,7 @@ def lock_seats() -> None:
     One lock covers every workshop, because a freed seat can promote a user in another workshop.
     """
     db.session.flush()
-    db.session.execute(select(func.pg_advisory_xact_lock(SEATS_LOCK_KEY)))
+    db.session.execute(LOCK_QUERY)
     for row in db.session.identity_map.values():
         if isinstance(row, Session | Reservation):
             db.session.expire(row)
@@ -44,18 +65,12 @@ def has_free_seat(session: Session) -> bool:
 
 
 def find_reservation(user_id: UUID, session_id: UUID) -> Reservation | None:
-    return db.session.scalar(
-        select(Reservation).filter_by(user_id=user_id, session_id=session_id).where(IS_CONFIRMED)
-    )
+    return db.session.scalar(SEAT_QUERY, {"user_id": user_id, "session_id": session_id})
 
 
 def find_overlapping_reservation(user_id: UUID, session: Session) -> Reservation | None:
-    return db.session.scalar(
-        select(Reservation)
-        .where(Reservation.user_id == user_id, IS_CONFIRMED)
-        .where(Reservation.during.overlaps(get_interval(session)))
-        .limit(1)
-    )
+    parameters = {"user_id": user_id, "during": get_interval(session)}
+    return db.session.scalar(OVERLAPPING_SEAT_QUERY, parameters)
 
 
 def list_reservations(session_id: UUID) -> Sequence[Reservation]:
@@ -69,24 +84,22 @@ def list_reservations(session_id: UUID) -> Sequence[Reservation]:
 
 
 def list_reserved_session_ids(user_id: UUID) -> Sequence[UUID]:
-    return db.session.scalars(
-        select(Reservation.session_id).where(Reservation.user_id == user_id, IS_CONFIRMED)
-    ).all()
+    return db.session.scalars(RESERVED_SESSION_IDS_QUERY, {"user_id": user_id}).all()
+
+
+def remove_waitlist_entry(user_id: UUID, session_id: UUID) -> None:
+    execute_write(DELETE_WAITLIST_ENTRY, user_id=user_id, session_id=session_id)
 
 
 def allocate_seat(user_id: UUID, session: Session) -> Reservation:
     """Give `user_id` a seat in `session`, star it, and remove them from its waitlist."""
-    updated_id = db.session.scalar(
-        update(Session)
-        .where(Session.id == session.id, Session.reserved_count < Session.capacity)
-        .values(reserved_count=Session.reserved_count + 1)
-        .returning(Session.id)
-    )
-    if updated_id is None:
+    reserved_count = execute_write(TAKE_SEAT, session_id=session.id).scalar()
+    if reserved_count is None:
         raise WorkshopFullError
+    set_committed_value(session, "reserved_count", reserved_count)
     reservation = Reservation(user_id=user_id, session=session, during=get_interval(session))
     db.session.add(reservation)
-    db.session.execute(delete(WaitlistEntry).filter_by(user_id=user_id, session_id=session.id))
+    remove_waitlist_entry(user_id, session.id)
     add_schedule_item(user_id, session.id)
     return reservation
 

@@ -3,29 +3,40 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, delete, select
+from sqlalchemy import Row, bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import get_or_raise
+from health_summit.core.queries import execute_write, get_or_raise
 from health_summit.errors import ConflictError
 from health_summit.extensions import db
 from health_summit.notifications.models import NotificationKind
 from health_summit.notifications.service import notify_users
-from health_summit.programme.models import Session, SessionType
+from health_summit.programme.models import Session, SessionStatus, SessionType
 from health_summit.programme.service import emit_schedule_change, remove_schedule_item
 from health_summit.workshops import seats, waitlist
 from health_summit.workshops.models import Reservation, WaitlistEntry
 
+SEAT_COUNTS_QUERY = select(Session.id.label("session_id"), Session.reserved_count).where(
+    Session.type == SessionType.WORKSHOP
+)
+# Holds when `reserve_seat` would raise `WorkshopFullError` for the enclosing query's `User`.
+IS_FULL_FOR_USER = exists().where(
+    Session.id == bindparam("session_id"),
+    Session.reserved_count >= Session.capacity,
+    Session.status == SessionStatus.SCHEDULED,
+    Session.start > bindparam("now", callable_=get_now),
+    ~exists()
+    .where(Reservation.session_id == Session.id, Reservation.user_id == User.id, seats.IS_CONFIRMED)
+    .correlate(Session, User),
+)
+JOIN_WAITLIST = insert(WaitlistEntry).on_conflict_do_nothing()
+
 
 def list_seat_counts() -> Sequence[Row[UUID, int]]:
-    return db.session.execute(
-        select(Session.id.label("session_id"), Session.reserved_count).where(
-            Session.type == SessionType.WORKSHOP
-        )
-    ).all()
+    return db.session.execute(SEAT_COUNTS_QUERY).all()
 
 
 def reserve_seat(user: User, session_id: UUID) -> Reservation:
@@ -85,17 +96,13 @@ def join_waitlist(user: User, session_id: UUID) -> None:
     require_open_workshop(get_or_raise(Session, session_id))
     if seats.find_reservation(user.id, session_id):
         return
-    db.session.execute(
-        insert(WaitlistEntry)
-        .values(user_id=user.id, session_id=session_id)
-        .on_conflict_do_nothing()
-    )
+    execute_write(JOIN_WAITLIST, user_id=user.id, session_id=session_id)
     waitlist.promote_waiting_users()
 
 
 def leave_waitlist(user: User, session_id: UUID) -> None:
     seats.lock_seats()
-    db.session.execute(delete(WaitlistEntry).filter_by(user_id=user.id, session_id=session_id))
+    seats.remove_waitlist_entry(user.id, session_id)
     waitlist.emit_position_change(session_id)
 
 

@@ -3,11 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, exists, func, select
+from sqlalchemy import Row, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
-from health_summit.accounts.models import User
-from health_summit.accounts.service import IS_ACTIVE_USER
+from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.core.clock import get_now
 from health_summit.extensions import db
 from health_summit.notifications.models import NotificationKind
@@ -17,16 +16,39 @@ from health_summit.programme.service import emit_schedule_change
 from health_summit.workshops import seats
 from health_summit.workshops.models import Reservation, WaitlistEntry
 
+entry_ahead = aliased(WaitlistEntry)
+POSITIONS_QUERY = (
+    select(WaitlistEntry.session_id, func.count().label("position"))
+    .join(entry_ahead, entry_ahead.session_id == WaitlistEntry.session_id)
+    .where(WaitlistEntry.user_id == bindparam("user_id"), entry_ahead.id <= WaitlistEntry.id)
+    .group_by(WaitlistEntry.session_id)
+)
+WAITING_USER_IDS_QUERY = select(WaitlistEntry.user_id).filter_by(session_id=bindparam("session_id"))
+HAS_OVERLAPPING_SEAT = exists().where(
+    Reservation.user_id == WaitlistEntry.user_id,
+    Reservation.during.overlaps(func.tstzrange(Session.start, Session.end)),
+    seats.IS_CONFIRMED,
+)
+NEXT_PROMOTION_QUERY = (
+    select(User, Session)
+    .select_from(WaitlistEntry)
+    .join(User)
+    .join(Session)
+    .where(
+        Session.reserved_count < Session.capacity,
+        Session.status == SessionStatus.SCHEDULED,
+        Session.start > bindparam("now"),
+        IS_ACTIVE_USER,
+        ~HAS_OVERLAPPING_SEAT,
+    )
+    .order_by(WaitlistEntry.id)
+    .limit(1)
+)
+
 
 def list_positions(user_id: UUID) -> Sequence[Row[UUID, int]]:
     """Return a `(session_id, position)` row, counted from 1, for each waitlist of `user_id`."""
-    entry_ahead = aliased(WaitlistEntry)
-    return db.session.execute(
-        select(WaitlistEntry.session_id, func.count().label("position"))
-        .join(entry_ahead, entry_ahead.session_id == WaitlistEntry.session_id)
-        .where(WaitlistEntry.user_id == user_id, entry_ahead.id <= WaitlistEntry.id)
-        .group_by(WaitlistEntry.session_id)
-    ).all()
+    return db.session.execute(POSITIONS_QUERY, {"user_id": user_id}).all()
 
 
 def list_waiting_users(session_id: UUID) -> Sequence[User]:
@@ -39,7 +61,7 @@ def list_waiting_users(session_id: UUID) -> Sequence[User]:
 
 
 def emit_position_change(session_id: UUID) -> None:
-    emit_schedule_change(*(user.id for user in list_waiting_users(session_id)))
+    emit_schedule_change(*db.session.scalars(WAITING_USER_IDS_QUERY, {"session_id": session_id}))
 
 
 def promote_waiting_users() -> None:
@@ -48,27 +70,7 @@ def promote_waiting_users() -> None:
     Requires the lock from `seats.lock_seats`. All workshops are considered, because a user who
     loses one seat can become eligible for an overlapping one.
     """
-    has_overlapping_seat = exists().where(
-        Reservation.user_id == WaitlistEntry.user_id,
-        Reservation.during.overlaps(func.tstzrange(Session.start, Session.end)),
-        seats.IS_CONFIRMED,
-    )
-    next_promotion_query = (
-        select(User, Session)
-        .select_from(WaitlistEntry)
-        .join(User)
-        .join(Session)
-        .where(
-            Session.reserved_count < Session.capacity,
-            Session.status == SessionStatus.SCHEDULED,
-            Session.start > get_now(),
-            IS_ACTIVE_USER,
-            ~has_overlapping_seat,
-        )
-        .order_by(WaitlistEntry.id)
-        .limit(1)
-    )
-    while promotion := db.session.execute(next_promotion_query).first():
+    while promotion := db.session.execute(NEXT_PROMOTION_QUERY, {"now": get_now()}).first():
         user, session = promotion
         emit_position_change(session.id)
         seats.allocate_seat(user.id, session)

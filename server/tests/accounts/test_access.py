@@ -1,9 +1,12 @@
 import re
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
+import time_machine
 
 from tests.support.clients import ApiClient, SocketClient, get_error
+from tests.support.database import record_queries
 from tests.support.factories import ExhibitorFactory, UserFactory
 
 PUBLIC_ROUTES = {
@@ -60,3 +63,37 @@ def test_suspended_user_token_is_refused(clock):
 @pytest.mark.parametrize("auth", [None, {}, {"token": 7}, {"token": "a.b.c"}, {"token": "\ud800"}])
 def test_socket_without_a_valid_token_is_refused(app, auth):
     assert not SocketClient(app, auth).is_connected()
+
+
+@pytest.mark.parametrize("path", ["/me", "/sessions"])
+def test_revocation_applies_to_a_token_that_was_already_verified(client, path):
+    assert client.get(path).status_code == 200
+
+    client.post("/auth/sign-out")
+
+    assert get_error(client.get(path)) == (401, "invalid_token")
+
+
+def test_expiry_applies_to_a_token_that_was_already_verified(client):
+    assert client.get("/me").status_code == 200
+
+    with time_machine.travel(datetime.now(UTC) + timedelta(days=366)):
+        assert get_error(client.get("/me")) == (401, "invalid_token")
+
+
+def test_suspended_user_cannot_read_a_cached_list(client, clock):
+    client.get("/sessions")
+
+    suspended_client = ApiClient(UserFactory(suspended_at=clock.now))
+
+    assert get_error(suspended_client.get("/sessions")) == (401, "invalid_token")
+
+
+@pytest.mark.parametrize("path", ["/sessions", "/exhibitors", "/directory"])
+def test_cached_list_takes_one_query(client, path):
+    client.get(path)
+
+    with record_queries() as statements:
+        client.get(path)
+
+    assert len(statements) == 1

@@ -18,7 +18,7 @@ from health_summit.imports.programme.seat_moves import EMPTY_INTERVAL, SeatMoves
 from health_summit.imports.programme.speakers import SpeakerResolver
 from health_summit.imports.report import ImportRefusedError, Note, NoteCode, Plan, RowError
 from health_summit.programme.editing import create_session, update_session
-from health_summit.programme.models import Session, SessionStatus
+from health_summit.programme.models import Session, SessionStatus, SessionType
 from health_summit.programme.service import list_sessions
 from health_summit.workshops.seats import lock_seats
 
@@ -32,8 +32,8 @@ def plan_programme(records: Iterable[Record], *, will_write: bool) -> Plan:
     resolver = SpeakerResolver()
     sessions = list_sessions()
     matches = match_sessions(rows, sessions)
-    # A file of new sessions alone touches no seat, so reservations need not wait for it.
-    if will_write and matches:
+    # A file that matches no stored workshop moves no seat, so reservations need not wait for it.
+    if will_write and any(session.type is SessionType.WORKSHOP for session in matches.values()):
         lock_seats()
         # One query reloads the sessions that the lock expired.
         sessions = list_sessions()
