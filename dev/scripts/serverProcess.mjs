@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 export const SERVER_DIRECTORY = fileURLToPath(
   new URL('../../server', import.meta.url),
 );
-const PYTHON_PATH = path.join(
+export const PYTHON_PATH = path.join(
   SERVER_DIRECTORY,
   process.platform === 'win32'
     ? '.venv/Scripts/python.exe'
