@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 
 from health_summit.accounts.models import User
+from health_summit.accounts.signals import email_sharing_changed
 from health_summit.core.clock import get_now
 from health_summit.core.shared_lists import SharedList, invalidate_list
 from health_summit.errors import NotFoundError
@@ -30,11 +31,14 @@ def update_profile(user: User, changes: Mapping[str, Any]) -> User:
     """Apply `changes`, as loaded by `ProfileUpdateSchema`, to the profile of `user`."""
     require_categories(changes.get("offer_category_ids", []), "offerCategoryIds")
     require_categories(changes.get("seek_category_ids", []), "seekCategoryIds")
+    was_email_shared = user.share_email_with_exhibitors
     for name, value in changes.items():
         if name == "photo_url":
             replace_photo(user, value)
         else:
             setattr(user, name, value)
+    if user.share_email_with_exhibitors != was_email_shared:
+        email_sharing_changed.send(user)
     invalidate_profile_lists(user)
     return user
 

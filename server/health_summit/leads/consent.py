@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from health_summit.accounts.models import User
-from health_summit.accounts.signals import user_deleting
+from health_summit.accounts.signals import email_sharing_changed, user_deleting
 from health_summit.core.clock import get_now
 from health_summit.core.queries import get_or_raise
 from health_summit.core.transaction import run_before_commit
@@ -63,9 +63,10 @@ def withdraw_contact(user: User, exhibitor_id: UUID) -> None:
     storage.publish_lead_change(lead)
 
 
+@email_sharing_changed.connect
 @user_deleting.connect
-def publish_reduced_leads(user: User) -> None:
-    """Replace the copies on staff phones, once the profile of `user` has been erased."""
+def publish_leads_naming_user(user: User) -> None:
+    """Replace the copies on staff phones, once the transaction has changed or erased `user`."""
     query = select(Lead).filter_by(user_id=user.id).order_by(Lead.id).with_for_update()
     for lead in db.session.scalars(query):
         run_before_commit(f"lead:{lead.id}", partial(storage.publish_lead_change, lead))

@@ -42,6 +42,16 @@ def test_email_shows_only_while_the_switch_is_on(staff, client, user):
     assert emails == [user.email, None]
 
 
+def test_email_switch_reaches_staff_phones_at_once(staff, client, user):
+    staff.scan_badge(user)
+    socket = staff.connect_socket()
+
+    for is_shared in (True, False):
+        client.patch("/me", json={"shareEmailWithExhibitors": is_shared})
+
+    assert [lead["email"] for lead in socket.get_payloads("lead:changed")] == [user.email, None]
+
+
 def test_leaving_a_contact_creates_one_lead_with_the_email(staff, client, user, holder_path):
     client.put(holder_path)
     client.put(holder_path)
