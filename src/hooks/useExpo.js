@@ -36,10 +36,11 @@ export function useStandView(exhibitorId) {
   useEffect(() => mutate(exhibitorId), [mutate, exhibitorId]);
 }
 
-function useExhibitorMutation(options) {
+function useExhibitorMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
-    ...options,
+    mutationFn,
+    ...INLINE_ERRORS,
     onSuccess() {
       queryClient.invalidateQueries({ queryKey: exhibitorsQuery.queryKey });
     },
@@ -47,22 +48,18 @@ function useExhibitorMutation(options) {
 }
 
 export function useUpdateOwnStand() {
-  return useExhibitorMutation({ mutationFn: expoApi.updateOwnStand });
+  return useExhibitorMutation(expoApi.updateOwnStand);
 }
 
 /** Returns the mutation that changes `exhibitorId`, or that creates an exhibitor without one. */
 export function useSaveExhibitor(exhibitorId) {
-  return useExhibitorMutation({
-    mutationFn: changes =>
-      exhibitorId
-        ? expoApi.updateExhibitor(exhibitorId, changes)
-        : expoApi.createExhibitor(changes),
-  });
+  return useExhibitorMutation(changes =>
+    exhibitorId
+      ? expoApi.updateExhibitor(exhibitorId, changes)
+      : expoApi.createExhibitor(changes),
+  );
 }
 
 export function useDeleteExhibitor() {
-  return useExhibitorMutation({
-    mutationFn: expoApi.deleteExhibitor,
-    ...INLINE_ERRORS,
-  });
+  return useExhibitorMutation(expoApi.deleteExhibitor);
 }

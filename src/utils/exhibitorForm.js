@@ -1,3 +1,5 @@
+import { pickChangedFields } from './pickChangedFields';
+
 const NEW_EXHIBITOR = {
   logoUrl: null,
   name: '',
@@ -30,13 +32,10 @@ function buildRequestBody({ products, staff, ...values }) {
   };
 }
 
-/** Returns only the request fields that differ, so a colleague's edit of another field survives. */
+/** Returns the request fields in which `values` differ from `initialValues`. */
 export function getExhibitorChanges(values, initialValues) {
-  const initialBody = buildRequestBody(initialValues);
-  return Object.fromEntries(
-    Object.entries(buildRequestBody(values)).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initialBody[name]),
-    ),
+  return pickChangedFields(
+    buildRequestBody(initialValues),
+    buildRequestBody(values),
   );
 }

@@ -101,6 +101,22 @@ test('a product that the server refuses is named by its number', async () => {
   expect(screen.getByText(/Product 2 is too long/)).toBeOnTheScreen();
 });
 
+test('a refused team does not block the next save', async () => {
+  const operation = 'PATCH /organizer/exhibitors/{exhibitor_id}';
+  const fields = { staffIds: ['Unknown user id.'] };
+  const { listRequests } = await openExpoScreen('ExhibitorEditor', {
+    user: { role: 'organizer' },
+    responses: {
+      [operation]: createErrorResponse(422, 'invalid_input', { fields }),
+    },
+  });
+  await pressButton('Save');
+
+  await pressButton('Save');
+
+  expect(listRequests(operation)).toHaveLength(2);
+});
+
 test('deleting an exhibitor with leads takes a second confirmation', async () => {
   const details = { count: 12 };
   const refusal = createErrorResponse(409, 'exhibitor_has_leads', { details });

@@ -51,6 +51,22 @@ test.each([
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('About the pilot');
 });
 
+test('a refused start time does not block the next request', async () => {
+  const refusal = createErrorResponse(422, 'slot_passed', {
+    fields: { start: ['Must be in the future.'] },
+  });
+  const { requests } = await openRequestForm({
+    responses: { 'POST /meetings': refusal },
+  });
+  await sendRequest();
+
+  await sendRequest();
+
+  expect(
+    requests.filter(({ operation }) => operation === 'POST /meetings'),
+  ).toHaveLength(2);
+});
+
 test('without suggested places, the typed one is sent', async () => {
   const { requests } = await openRequestForm({ places: [] });
   const placeField = screen.getByLabelText('Where would you like to meet?');

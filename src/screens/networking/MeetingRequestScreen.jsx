@@ -18,7 +18,6 @@ import { useNow } from '../../hooks/useNow';
 import { getRequestLimit } from '../../services/apiLimits';
 import { tones } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { showFieldErrors } from '../../utils/forms';
 import { hasStarted } from '../../utils/time';
 import { getChosenPlace, PlaceField } from './components/PlaceField';
 import { isRefused, RefusableQueryView } from './components/RefusableQueryView';
@@ -68,7 +67,6 @@ export function MeetingRequestScreen({ navigation, route }) {
           allowLeaving();
           navigation.popTo('MyMeetings');
         },
-        onError: error => showFieldErrors(form, error),
       },
     );
   });

@@ -1,31 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   FormCategoryField,
   FormPhotoField,
   FormTextField,
   Header,
-  ScrollScreen,
 } from '../../../components';
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { getRequestLimit } from '../../../services/apiLimits';
-import { spacing } from '../../../theme';
 import {
   getExhibitorChanges,
   getExhibitorFormValues,
   splitProducts,
 } from '../../../utils/exhibitorForm';
-import { showFieldErrors } from '../../../utils/forms';
+import { EditorScreen } from '../../organizer/components/EditorScreen';
 import { DeleteExhibitorButton } from './DeleteExhibitorButton';
 import { ExhibitorLogo } from './ExhibitorLogo';
 import { StaffField } from './StaffField';
 
 const getLimit = fieldName => getRequestLimit('ExhibitorUpdate', fieldName);
+
+/** Returns the 1-based number of the first product that the server refused, if any. */
+function findInvalidProductNumber({ fields = {} }) {
+  const path = Object.keys(fields).find(key => key.startsWith('products.'));
+  return path && Number(path.split('.')[1]) + 1;
+}
 
 /**
  * The screen that edits `exhibitor`, or a new one, and sends the changed fields to `mutation`.
@@ -48,38 +50,26 @@ export function ExhibitorForm({ title, exhibitor, mutation, isOrganizer }) {
     navigation.goBack();
   }
 
-  function showErrors(error) {
-    const productPath = Object.keys(error.fields ?? {}).find(path =>
-      path.startsWith('products.'),
-    );
-    if (productPath) {
-      const number = Number(productPath.split('.')[1]) + 1;
+  async function saveValues(values) {
+    try {
+      const changes = getExhibitorChanges(values, defaultValues);
+      const saved = await mutation.mutateAsync(changes);
+      closeForm(t('expo.form.saved', { name: saved.name }));
+    } catch (error) {
+      const number = findInvalidProductNumber(error);
+      if (!number) {
+        throw error;
+      }
       const message = t('expo.form.productTooLong', { number });
-      form.setError('products', { message });
-    } else {
-      showFieldErrors(form, error);
+      form.setError('products', { message }, { shouldFocus: true });
     }
   }
 
-  const saveExhibitor = form.handleSubmit(values =>
-    mutation.mutate(getExhibitorChanges(values, defaultValues), {
-      onSuccess: saved => closeForm(t('expo.form.saved', { name: saved.name })),
-      onError: showErrors,
-    }),
-  );
-
   return (
-    <ScrollScreen
+    <EditorScreen
       header={<Header title={title} />}
-      contentStyle={styles.content}
-      offlineMessage={t('common.offline')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={mutation.isPending}
-          onPress={saveExhibitor}
-        />
-      }
+      form={form}
+      onSave={saveValues}
     >
       <FormPhotoField
         control={control}
@@ -122,7 +112,7 @@ export function ExhibitorForm({ title, exhibitor, mutation, isOrganizer }) {
       {isOrganizer && exhibitor && (
         <DeleteExhibitorButton exhibitor={exhibitor} onDeleted={closeForm} />
       )}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 
@@ -150,7 +140,3 @@ function IdentityFields({ control }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.gutter },
-});
