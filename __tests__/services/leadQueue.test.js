@@ -92,6 +92,31 @@ test.each([401, 429, 503])(
   },
 );
 
+test('scans wait while the user is off the stand', async () => {
+  const expected = await loadOperations();
+  failFirstCode(403, 'exhibitor_only');
+
+  await queue.syncOperations();
+
+  expect(await loadOperations()).toEqual(expected);
+});
+
+test('a note that is still queued moves to the lead of its acknowledged scan', async () => {
+  const lead = { id: SAMPLE_ID, name: 'Priya Nair', capturedAt: NOW };
+  await queue.addOperation(createTarget('FIRST'), { note: 'Call back' });
+  installFakeApi({
+    [SCAN_OPERATION]: ({ body }) =>
+      body.code === 'FIRST' ? { lead } : createErrorResponse(503, 'any'),
+  });
+
+  await queue.syncOperations();
+
+  expect(await loadOperations()).toMatchObject([
+    { target: { code: 'SECOND' } },
+    { target: { leadId: lead.id }, changes: { note: 'Call back' } },
+  ]);
+});
+
 test('a captive portal’s page acknowledges nothing', async () => {
   const expected = await loadOperations();
   httpClient.defaults.adapter = async () => ({

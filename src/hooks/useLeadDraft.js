@@ -1,7 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { useFeedback } from '../contexts/FeedbackContext';
+import { getAuthenticatedUserId } from '../services/apiClient';
 import { getRequestLimit } from '../services/apiLimits';
 import { createTextRules } from '../utils/forms';
 import { applyChanges, getEntryTarget } from '../utils/leadEntries';
@@ -22,6 +23,27 @@ function setTag(changes, tag, isSelected) {
     addedTags: update(isSelected, changes.addedTags),
     removedTags: update(!isSelected, changes.removedTags),
   };
+}
+
+/** Calls `saveChanges` when the editor may end without the user closing it. */
+function useSaveOnInterruption(saveChanges) {
+  const saveLatestChanges = useEffectEvent(saveChanges);
+
+  useEffect(() => {
+    // "inactive" counts: from iOS's app switcher, the app can be ended without further notice.
+    const subscription = AppState.addEventListener('change', state => {
+      if (state !== 'active') {
+        saveLatestChanges();
+      }
+    });
+    return () => {
+      subscription.remove();
+      const isSignedOut = !getAuthenticatedUserId();
+      if (isSignedOut) {
+        saveLatestChanges();
+      }
+    };
+  }, []);
 }
 
 /**
@@ -59,14 +81,7 @@ export function useLeadDraft(entry) {
     return isStored;
   }
 
-  // The system may end a backgrounded app without warning.
-  const handleFocusChange = useEffectEvent(
-    isFocused => isFocused || saveChanges(),
-  );
-  useEffect(
-    () => focusManager.subscribe(isFocused => handleFocusChange(isFocused)),
-    [],
-  );
+  useSaveOnInterruption(saveChanges);
 
   return {
     details,

@@ -1,15 +1,8 @@
 import { useState, useSyncExternalStore } from 'react';
 
-import { createLocalEntry, getTargetKey } from '../utils/leadEntries';
+import { createLocalEntry, isSameTarget } from '../utils/leadEntries';
 import { useLeadQueue } from './useLeadQueue';
 import { useLeadEntries } from './useLeads';
-
-function isSameTarget(first, second) {
-  return (
-    getTargetKey(first) === getTargetKey(second) &&
-    first.capturedAt === second.capturedAt
-  );
-}
 
 /**
  * Returns `{entry, isNew}` for the queued `target`: its local entry until the

@@ -1,5 +1,9 @@
 import { createStore } from '../utils/createStore';
-import { getTargetKey } from '../utils/leadEntries';
+import {
+  getEntryTarget,
+  getTargetKey,
+  isSameTarget,
+} from '../utils/leadEntries';
 import { createUuid } from '../utils/uuid';
 import { getAuthenticatedUserId } from './apiClient';
 import { isRejection } from './apiError';
@@ -21,6 +25,22 @@ function sendOperation({ id, target, changes }) {
   return target.leadId
     ? editLead(target.leadId, body)
     : recordScan({ ...body, ...target });
+}
+
+/** Excludes "exhibitor_only", because an organizer can put the user back on the stand. */
+function isFinalRejection(error) {
+  return isRejection(error) && error.code !== 'exhibitor_only';
+}
+
+/** Drops `acknowledged`, and moves the later changes to the same scan onto its `lead`. */
+function removeAcknowledged(operations, acknowledged, lead) {
+  return operations
+    .filter(operation => operation.id !== acknowledged.id)
+    .map(operation =>
+      lead && isSameTarget(operation.target, acknowledged.target)
+        ? { ...operation, target: getEntryTarget(lead) }
+        : operation,
+    );
 }
 
 /**
@@ -56,7 +76,7 @@ export function createLeadQueue({ storage, userId }) {
     try {
       result = await sendOperation(operation);
     } catch (error) {
-      if (!isRejection(error)) {
+      if (!isFinalRejection(error)) {
         throw error;
       }
       const rejected = { ...operation, rejectionCode: error.code };
@@ -66,7 +86,7 @@ export function createLeadQueue({ storage, userId }) {
     }
     acknowledgementStore.setValue({ operation, ...result });
     return updateOperations(operations =>
-      operations.filter(other => other.id !== operation.id),
+      removeAcknowledged(operations, operation, result.lead),
     );
   }
 

@@ -14,6 +14,14 @@ export function getTargetKey(target) {
   return target.leadId ?? target.code;
 }
 
+/** Whether both targets stem from the same scan, or from the same lead. */
+export function isSameTarget(first, second) {
+  return (
+    getTargetKey(first) === getTargetKey(second) &&
+    first.capturedAt === second.capturedAt
+  );
+}
+
 /** Returns the target under which changes to `entry` are queued. */
 export function getEntryTarget({ target, id, name, capturedAt }) {
   return target ?? { leadId: id, name, capturedAt };

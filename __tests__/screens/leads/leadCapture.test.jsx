@@ -1,5 +1,5 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
 
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { createErrorResponse } from '../../support/fakeApi';
@@ -112,16 +112,36 @@ test('closing the sheet saves the typed note', async () => {
   expect(listEdits()).toMatchObject([{ baseNote: '', note: 'Quote' }]);
 });
 
-test('moving the app to the background saves the typed note', async () => {
-  const { listEdits } = await renderStaffScreen('LeadScanner');
+test.each(['inactive', 'background'])(
+  'the app state "%s" saves the typed note',
+  async state => {
+    const { listEdits } = await renderStaffScreen('LeadScanner');
+    AppState.addEventListener.mockClear();
+    await scanCode();
+
+    typeNote('Quote');
+    const [[, handleStateChange]] = AppState.addEventListener.mock.calls;
+    act(() => handleStateChange(state));
+    await advanceTime();
+
+    expect(listEdits()).toMatchObject([{ note: 'Quote' }]);
+  },
+);
+
+test('a note that is being typed is stored when the token is revoked', async () => {
+  const response = createDeferredResponse();
+  const { adapters, account } = await renderStaffScreen('LeadScanner', {
+    responses: { 'POST /leads/scans': response.respond },
+  });
   await scanCode();
+
   typeNote('Quote');
-
-  act(() => focusManager.setFocused(false));
+  response.resolve(createErrorResponse(401, 'invalid_token'));
   await advanceTime();
-  act(() => focusManager.setFocused(true));
 
-  expect(listEdits()).toMatchObject([{ note: 'Quote' }]);
+  expect(adapters.storage.entries.get(`leadQueue:${account.id}`)).toContain(
+    'Quote',
+  );
 });
 
 test('a note over the limit keeps the sheet open', async () => {
@@ -235,6 +255,20 @@ describe('lead detail', () => {
 
     expect(screen.getByText('This lead was deleted')).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Quote');
+  });
+
+  test('the e-mail address opens the mail app as the only recipient', async () => {
+    Linking.openURL.mockResolvedValue();
+    await renderStaffScreen('LeadDetail', {
+      ...options,
+      responses: { 'GET /leads': [{ ...lead, email: 'a?cc=b@example.org' }] },
+    });
+
+    await pressButton(/example\.org/);
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      'mailto:a%3Fcc%3Db@example.org',
+    );
   });
 
   test('a deleted lead leaves the list', async () => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Column, Notice, Row, Tag } from '../../../components';
-import { useCategories } from '../../../hooks/useEvent';
+import { useCategoryLookup } from '../../../hooks/useCategoryLookup';
 import { getToneForName, tones } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { LeadAvatar } from './LeadAvatar';
@@ -11,7 +11,10 @@ import { SyncTag } from './SyncTag';
 export function LeadIdentity({ entry, tag }) {
   const { t } = useTranslation();
   const localHint = entry.rejectionCode
-    ? t('leads.sheet.rejectedBody')
+    ? t([
+        `leads.sheet.rejectedBody.${entry.rejectionCode}`,
+        'leads.sheet.rejectedBody.default',
+      ])
     : t('leads.sheet.waitingBody');
   const subtitle = entry.isLocal
     ? localHint
@@ -49,9 +52,7 @@ export function LeadIdentity({ entry, tag }) {
 }
 
 function CategoryRow({ label, categoryIds = [] }) {
-  const categories = useCategories().filter(({ id }) =>
-    categoryIds.includes(id),
-  );
+  const categories = useCategoryLookup()(categoryIds);
   if (categories.length === 0) {
     return null;
   }
