@@ -1,4 +1,14 @@
-import { createPersistence } from '../../src/services/queryClient';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+
+import { ApiError } from '../../src/services/apiError';
+import {
+  createPersistence,
+  createQueryClient,
+  PERSISTED,
+} from '../../src/services/queryClient';
 import { createMemoryStorage } from '../support/fakeAdapters';
 
 const sessions = ['Sleep'];
@@ -32,4 +42,40 @@ test('nothing is written after the cache was erased', async () => {
   await persistData(persistence, sessions);
 
   expect(storage.entries.size).toBe(0);
+});
+
+describe('a stored query whose last refetch failed', () => {
+  const query = { queryKey: ['sessions'], staleTime: Infinity, ...PERSISTED };
+
+  async function restoreFailedQuery() {
+    const { options } = createPersistence(createMemoryStorage(), 'maya');
+    const previousClient = createQueryClient();
+    await previousClient.prefetchQuery({
+      ...query,
+      initialData: sessions,
+      staleTime: 0,
+      queryFn: () => Promise.reject(new ApiError({ code: 'timeout' })),
+    });
+    await persistQueryClientSave({ ...options, queryClient: previousClient });
+    const queryClient = createQueryClient();
+    await persistQueryClientRestore({ ...options, queryClient });
+    return queryClient;
+  }
+
+  test('keeps its data', async () => {
+    const queryClient = await restoreFailedQuery();
+
+    expect(queryClient.getQueryData(query.queryKey)).toEqual(sessions);
+  });
+
+  test('is fetched again', async () => {
+    const queryClient = await restoreFailedQuery();
+
+    await queryClient.fetchQuery({ ...query, queryFn: async () => ['Diet'] });
+
+    expect(queryClient.getQueryState(query.queryKey)).toMatchObject({
+      data: ['Diet'],
+      error: null,
+    });
+  });
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { advanceTime, openScreen, renderApp } from './renderApp';
@@ -77,11 +77,6 @@ export async function renderGeneral(options) {
   const app = await renderChat(options);
   await openScreen('Conversation', { conversationId: 'general' });
   return app;
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 function getRowOffset(element) {

@@ -11,6 +11,18 @@ export function createMemoryStorage() {
   };
 }
 
+/** `emitPress()` simulates Android's back button. */
+function createFakeBackButton() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitPress: () => listeners.forEach(listener => listener()),
+  };
+}
+
 /** `emitOpen(sessionId)` simulates a tap on a reminder. */
 function createFakePushGateway() {
   const openListeners = new Set();
@@ -37,6 +49,7 @@ function createFakePushGateway() {
  */
 export function createFakeAdapters({ login = null, isOnline = true } = {}) {
   return {
+    backButton: createFakeBackButton(),
     crashReporter: { reportError: jest.fn() },
     filePicker: { pickFile: jest.fn(async () => null) },
     DateTimePicker: props => <View testID="date-time-picker" {...props} />,

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -16,6 +16,11 @@ export async function advanceTime(durationMs = 0) {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) {
     await act(() => jest.advanceTimersByTimeAsync(20));
   }
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
 }
 
 export async function openScreen(name, params) {

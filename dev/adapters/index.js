@@ -20,6 +20,8 @@ const network = {
 /** Builds the browser's stand-ins for the phone's adapters. */
 export function createPreviewAdapters() {
   return {
+    // The preview has no system back button.
+    backButton: { subscribe: () => () => {} },
     crashReporter: { reportError: console.error },
     DateTimePicker,
     filePicker,

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { LOGINS, test } from '../support/fixtures.mjs';
 
 const LIVE = 'What biological age tests really measure';
@@ -16,6 +18,7 @@ test('agenda', async ({ openPhone }) => {
   await phone.openTab('Agenda');
   await phone.getText('Coffee break · Expo hall').waitFor();
   await phone.captureScreen('agenda-list');
+  await phone.captureWithLargeText('agenda-list');
 
   await phone.pressButton('Track');
   await phone.captureScreen('agenda-filter');
@@ -30,6 +33,8 @@ test('agenda', async ({ openPhone }) => {
   await phone.pressButton('Close search');
   await phone.setOnline(false);
   await phone.captureScreen('agenda-list-offline');
+  await phone.openTab('Home');
+  await phone.captureScreen('home-offline');
 });
 
 test('sessions', async ({ openPhone, server }) => {
@@ -43,6 +48,7 @@ test('sessions', async ({ openPhone, server }) => {
   await phone.pressButton('Join the waitlist');
   await phone.getText(/in line$/).waitFor();
   await phone.captureScreen('agenda-session-waitlist');
+  await phone.captureWithLargeText('agenda-session-waitlist');
   await captureSession(
     phone,
     'Measure your VO2 max',
@@ -60,6 +66,7 @@ test('sessions', async ({ openPhone, server }) => {
   await phone.captureScreen('agenda-workshops');
   await phone.openScreen('MySchedule');
   await phone.captureScreen('agenda-schedule');
+  await phone.captureWithLargeText('agenda-schedule');
 });
 
 test('changed sessions and long text', async ({ openPhone, server }) => {
@@ -72,9 +79,11 @@ test('changed sessions and long text', async ({ openPhone, server }) => {
   const phone = await openPhone(LOGINS.attendee);
   await phone.getText(LONG_TITLE).waitFor();
   await phone.captureScreen('home-long-text');
+  await phone.captureWithLargeText('home');
   await phone.openTab('Agenda');
   await phone.captureScreen('agenda-list-long-text');
   await captureSession(phone, LONG_TITLE, 'agenda-session-long-text');
+  await phone.captureWithLargeText('agenda-session');
   await captureSession(phone, cancelled.title, 'agenda-session-cancelled');
   await phone.openScreen('MySchedule');
   await phone.captureScreen('agenda-schedule-changed');
@@ -88,6 +97,11 @@ test('empty schedule', async ({ openPhone }) => {
   await phone.captureScreen('agenda-list-empty');
   await phone.openScreen('MyWorkshops');
   await phone.captureScreen('agenda-workshops-empty');
+  await phone.openScreen('MySchedule');
+  await phone.getByRole('tab', 'Day 2 · Sat 15').last().click();
+  await phone.captureScreen('agenda-schedule-empty');
+  await phone.openScreen('SessionDetail', { sessionId: randomUUID() });
+  await phone.captureScreen('agenda-session-missing');
 });
 
 test('loading', async ({ openPhone }) => {

@@ -14,6 +14,10 @@ test('sign-in', async ({ openPhone }) => {
   await phone.pressButton('Send me a code');
   await phone.getField('6-digit code').fill('481');
   await phone.captureScreen('auth-code');
+  await phone.captureWithLargeText('auth-code');
+  await phone.getField('6-digit code').fill('000000');
+  await phone.getText(/That code is not right/).waitFor();
+  await phone.captureScreen('auth-code-error');
 });
 
 test('onboarding', async ({ openPhone }) => {
@@ -28,6 +32,7 @@ test('onboarding', async ({ openPhone }) => {
   await phone.pressButton('Continue');
   await phone.pressButton('Finish');
   await phone.captureScreen('auth-onboarding-privacy');
+  await phone.captureWithLargeText('auth-onboarding-privacy');
 
   await phone.pressButton('Read the code of conduct');
   await phone.captureScreen('auth-onboarding-conduct');

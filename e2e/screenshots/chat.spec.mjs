@@ -12,6 +12,7 @@ test('conversation list and General', async ({ openPhone }) => {
   await phone.openTab('Chat');
   await phone.getButton(/^General/).waitFor();
   await phone.captureScreen('chat-list');
+  await phone.captureWithLargeText('chat-list');
 
   await phone.getField('Search conversations').fill('zzz');
   await phone.captureScreen('chat-list-no-results');
@@ -20,6 +21,7 @@ test('conversation list and General', async ({ openPhone }) => {
   await phone.pressButton(/^General/);
   await phone.getButton('Count me in!').waitFor();
   await phone.captureScreen('chat-general');
+  await phone.captureWithLargeText('chat-general');
 
   await phone.pressButton('Count me in!');
   await phone.captureScreen('chat-general-options');
@@ -96,6 +98,7 @@ test('moderation', async ({ openPhone }) => {
   await phone.openScreen('Moderation');
   await phone.getButton('Restore').waitFor();
   await phone.captureScreen('chat-moderation');
+  await phone.captureWithLargeText('chat-moderation');
 
   await phone.pressButton('Keep');
   await phone.pressButton('Restore');

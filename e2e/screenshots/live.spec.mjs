@@ -19,6 +19,7 @@ test('Q&A', async ({ openPhone }) => {
   await phone.getByRole('checkbox', /How much do results vary/).click();
   await phone.getText('62 votes').waitFor();
   await phone.captureScreen('live-questions');
+  await phone.captureWithLargeText('live-questions');
 
   await phone.getByRole('switch', 'Ask anonymously').click();
   await phone.getField('Ask a question').fill(LONG_TEXT);
@@ -79,7 +80,11 @@ test('rating', async ({ openPhone }) => {
   await phone.getByRole('radio', '4 stars').click();
   await phone.getField('Comment (optional)').fill(LONG_TEXT);
   await phone.captureScreen('live-rating-dialog');
+  await phone.captureWithLargeText('live-rating-dialog');
 
+  await phone.getButton('Close').last().click();
+  await phone.captureScreen('live-rating-discard');
+  await phone.confirmDialog('Keep editing');
   await phone.pressButton('Send rating');
   await phone.getText('Your rating').waitFor();
   await phone.captureScreen('live-rating-saved');
@@ -94,6 +99,7 @@ test('speaker', async ({ openPhone }) => {
   await phone.pressButton(new RegExp(LIVE_TITLE));
   await phone.getText('4 questions').waitFor();
   await phone.captureScreen('live-feedback');
+  await phone.captureWithLargeText('live-feedback');
 
   await phone.pressButton(/Q&A/);
   await phone.getButton('Mark answered').first().waitFor();

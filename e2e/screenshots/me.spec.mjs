@@ -22,6 +22,7 @@ test('attendee', async ({ openPhone }) => {
   });
   await phone.openTab('Me');
   await phone.captureScreen('me-tab-attendee');
+  await phone.captureWithLargeText('me-tab-attendee');
   await phone.getButton('Delete account').scrollIntoViewIfNeeded();
   await phone.captureScreen('me-tab-settings');
 

@@ -14,6 +14,7 @@ test('inbox and settings', async ({ openPhone }) => {
   await phone.openScreen('Inbox');
   await phone.getText('The expo hall is open').waitFor();
   await phone.captureScreen('notifications-inbox');
+  await phone.captureWithLargeText('notifications-inbox');
 
   await phone.pressButton(/The expo hall is open/);
   await phone.captureScreen('notifications-inbox-announcement');

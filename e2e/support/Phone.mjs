@@ -13,6 +13,24 @@ const ACCESSIBILITY_RULES = [
 ];
 const SETTLE_TIME_MS = 350;
 
+/** Runs in the page. Marks each element set in the app's typeface, and returns CSS that enlarges it. */
+function createLargeTextCss() {
+  const scale = 1.5;
+  const elements = document.querySelectorAll('[dir=auto], input, textarea');
+  return [...elements]
+    .map((element, index) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.textIndex = index;
+      const isScalable =
+        fontFamily.includes('Manrope') &&
+        !element.closest('[aria-hidden=true]');
+      return isScalable
+        ? `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}); line-height: calc(${lineHeight} * ${scale}) }`
+        : '';
+    })
+    .join('\n');
+}
+
 /** One user's phone: the preview in its own browser context. */
 export class Phone {
   constructor(page, server, account) {
@@ -169,6 +187,15 @@ export class Phone {
   /** Drops requests to `path` (a glob), for an error state. */
   failRequests(path) {
     return this.page.route(this.server.url + path, route => route.abort());
+  }
+
+  /** Captures `name`-large-text with every text and input at 150%, as with the phone's text size. */
+  async captureWithLargeText(name) {
+    const stylesheet = await this.page.addStyleTag({
+      content: await this.page.evaluate(createLargeTextCss),
+    });
+    await this.captureScreen(`${name}-large-text`);
+    await stylesheet.evaluate(element => element.remove());
   }
 
   /** Saves screenshots/<width>/`name`.png and checks the screen's labels and contrast. */

@@ -2,6 +2,9 @@ import { expect, LOGINS, test } from '../support/fixtures.mjs';
 
 const UNSTARRED = 'Walking speed as a vital sign';
 
+// The time rail's start and end, which no other slot shares.
+const CURRENT_SLOT_TIMES = /^10:15\s*11:00$/;
+
 async function openAgenda(openPhone) {
   const phone = await openPhone(LOGINS.attendee);
   await phone.openTab('Agenda');
@@ -14,7 +17,22 @@ test('the agenda opens at the current slot, in event time', async ({
 }) => {
   const phone = await openAgenda(openPhone);
 
-  await expect(phone.getText('10:15').last()).toBeInViewport();
+  await expect(phone.getText(CURRENT_SLOT_TIMES).last()).toBeInViewport();
+  await expect(phone.getText('Welcome to Health Summit')).not.toBeInViewport();
+});
+
+test('pressing the open tab returns to the current slot', async ({
+  openPhone,
+}) => {
+  const phone = await openAgenda(openPhone);
+  const currentSlot = phone.getText(CURRENT_SLOT_TIMES).last();
+  await currentSlot.hover();
+  await phone.page.mouse.wheel(0, -2000);
+  await expect(phone.getText('Welcome to Health Summit')).toBeInViewport();
+
+  await phone.openTab('Agenda');
+
+  await expect(currentSlot).toBeInViewport();
   await expect(phone.getText('Welcome to Health Summit')).not.toBeInViewport();
 });
 

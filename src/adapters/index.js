@@ -2,6 +2,7 @@ import { StatusBar } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { backButton } from './backButton';
 import { createCrashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { filePicker } from './filePicker';
@@ -23,6 +24,7 @@ import { viewCapture } from './viewCapture';
 /** Builds the phone's adapters from the build settings. Call it once, at start-up. */
 export function createAdapters({ sentryDsn, passkeyDomain }) {
   return {
+    backButton,
     crashReporter: createCrashReporter(sentryDsn),
     DateTimePicker,
     filePicker,

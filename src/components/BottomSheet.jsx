@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFeedbackState } from '../contexts/FeedbackContext';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ const SLIDE_DISTANCE = 120;
 export function BottomSheet({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { dialog } = useFeedbackState();
   const scrollProps = useScrollToFocusedInput();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({
@@ -35,9 +37,13 @@ export function BottomSheet({ title, footer, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dialog ? () => dialog.answer(false) : onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        aria-hidden={Boolean(dialog)}
+        style={styles.scrim}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -67,7 +73,7 @@ export function BottomSheet({ title, footer, onClose, children }) {
           {footer && <View style={styles.section}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <FeedbackHost />
+      <FeedbackHost isInModal />
     </Modal>
   );
 }

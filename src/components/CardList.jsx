@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -6,12 +8,23 @@ import { spacing } from '../theme';
 import { useBottomInset } from './Screen';
 
 const getItemId = item => item.id;
+const EMPTY_REF = { current: null };
 
 /** A virtualized list of cards with the screen's gutters, for use inside `Screen`. */
-export function CardList({ onRefresh, extraBottomPadding = 0, ...listProps }) {
+export function CardList({
+  ref,
+  onRefresh,
+  extraBottomPadding = 0,
+  scrollsToTopOnTabPress = true,
+  ...listProps
+}) {
+  const listRef = useRef(null);
+  useImperativeHandle(ref, () => listRef.current);
+  useScrollToTop(scrollsToTopOnTabPress ? listRef : EMPTY_REF);
   const paddingBottom = useBottomInset() + spacing.gutter + extraBottomPadding;
   return (
     <FlashList
+      ref={listRef}
       keyExtractor={getItemId}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -9,7 +9,7 @@ import { Toast } from './Toast';
  * Draws the toast and the confirmation dialog. Every modal contains a host,
  * because a native modal covers whatever is rendered outside it.
  */
-export function FeedbackHost() {
+export function FeedbackHost({ isInModal }) {
   const hostId = useId();
   const { registerHost, hideToast } = useFeedback();
   const { toast, dialog, topHostId } = useFeedbackState();
@@ -22,7 +22,7 @@ export function FeedbackHost() {
     <>
       {dialog && (
         <AccentContext value={dialog.accent}>
-          <ConfirmDialog {...dialog} />
+          <ConfirmDialog isInModal={isInModal} {...dialog} />
         </AccentContext>
       )}
       {toast && <Toast toast={toast} onHide={hideToast} />}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,16 @@ export function FormCategoryField({ control, name, label, maxCount }) {
   const { showToast } = useFeedback();
   const categories = useCategories();
   const { field, fieldState } = useController({ control, name });
+
+  // A deleted category has no chip to deselect, and the server refuses its id.
+  useEffect(() => {
+    const existingIds = field.value.filter(id =>
+      categories.some(category => category.id === id),
+    );
+    if (existingIds.length < field.value.length) {
+      field.onChange(existingIds);
+    }
+  }, [categories, field]);
 
   function toggleCategory(categoryId) {
     const selectedIds = toggleItem(field.value, categoryId);
@@ -31,7 +42,7 @@ export function FormCategoryField({ control, name, label, maxCount }) {
     <FieldFrame
       label={label}
       counter={t('auth.profile.selectedCount', { count, maxCount })}
-      error={fieldState.error?.message}
+      error={fieldState.error && t('auth.profile.categoryRemoved')}
     >
       <ChipGroup role="group" aria-label={label}>
         {categories.map(category => (

@@ -7,6 +7,7 @@ import { useFeedback } from '../contexts/FeedbackContext';
 import { useUploadPhoto } from '../hooks/useAccount';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FieldError } from './FieldFrame';
 import { Column, Row } from './Layout';
 import { Notice } from './Notice';
 
@@ -18,7 +19,7 @@ export function FormPhotoField({ control, name, label, renderPreview }) {
   const { t } = useTranslation();
   const { permissions, photoPicker } = useAdapters();
   const { showError } = useFeedback();
-  const { field } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name });
   const upload = useUploadPhoto();
   const [isDenied, setIsDenied] = useState(false);
 
@@ -59,6 +60,7 @@ export function FormPhotoField({ control, name, label, renderPreview }) {
           </Row>
         </Column>
       </Row>
+      <FieldError message={fieldState.error && t('common.photoRejected')} />
       {isDenied && (
         <Notice
           message={t('common.photosDenied')}

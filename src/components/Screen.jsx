@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { useContext, useState } from 'react';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useContext, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -53,9 +53,12 @@ export function ScrollScreen({
   const bottomInset = useBottomInset();
   const refreshProps = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.gutter}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

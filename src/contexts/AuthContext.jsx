@@ -49,10 +49,10 @@ export function AuthProvider({ fallback, children }) {
         await tokenStore.save({ token: accessToken, userId: user.id });
         activateLogin({ token: accessToken, userId: user.id, account: user });
       },
-      async signOut() {
-        // Signing out must work offline. The token is then deleted without being revoked.
-        await revokeToken().catch(() => {});
-        await clearLogin();
+      signOut() {
+        // Not awaited: without a usable connection, the token is deleted without being revoked.
+        revokeToken().catch(() => {});
+        return clearLogin();
       },
     };
   }, [tokenStore, crashReporter]);

@@ -1,7 +1,14 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useIsMutating,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import * as accountApi from '../services/accountApi';
 import { PERSISTED } from '../services/queryClient';
+
+const PHOTO_UPLOAD_KEY = ['photoUpload'];
 
 export const accountQuery = {
   queryKey: ['account'],
@@ -37,5 +44,13 @@ export function useCompleteOnboarding() {
 }
 
 export function useUploadPhoto() {
-  return useMutation({ mutationFn: accountApi.uploadPhoto });
+  return useMutation({
+    mutationKey: PHOTO_UPLOAD_KEY,
+    mutationFn: accountApi.uploadPhoto,
+  });
+}
+
+/** A form that is submitted during an upload would be saved without the new photo. */
+export function useIsUploadingPhoto() {
+  return useIsMutating({ mutationKey: PHOTO_UPLOAD_KEY }) > 0;
 }

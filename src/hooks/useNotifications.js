@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import * as notificationsApi from '../services/notificationsApi';
 import { INLINE_ERRORS, PERSISTED } from '../services/queryClient';
+import { patchQueries } from '../services/queryPatches';
 
 const notificationsQuery = {
   queryKey: ['notifications'],
@@ -31,16 +32,12 @@ export function useUnreadNotificationCount() {
 /** Returns a function that puts a notification from the socket at the top of the inbox. */
 export function useAddNotification() {
   const queryClient = useQueryClient();
-  const { queryKey } = notificationsQuery;
-  return function addNotification(notification) {
-    queryClient.setQueryData(queryKey, notifications =>
-      !notifications || notifications.some(({ id }) => id === notification.id)
-        ? undefined
+  return notification =>
+    patchQueries(queryClient, notificationsQuery.queryKey, notifications =>
+      notifications.some(({ id }) => id === notification.id)
+        ? notifications
         : [notification, ...notifications],
     );
-    // A response that is under way may predate the notification.
-    queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
-  };
 }
 
 /** Marks a list of notification ids as read. A failure is silent: they stay unread. */
@@ -49,7 +46,7 @@ export function useMarkNotificationsRead() {
   return useMutation({
     mutationFn: notificationsApi.markNotificationsRead,
     onSuccess: (_result, ids) =>
-      queryClient.setQueryData(notificationsQuery.queryKey, notifications =>
+      patchQueries(queryClient, notificationsQuery.queryKey, notifications =>
         notifications.map(notification =>
           ids.includes(notification.id)
             ? { ...notification, isRead: true }

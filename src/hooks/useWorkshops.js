@@ -1,6 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import * as programmeApi from '../services/programmeApi';
+import { patchQueries } from '../services/queryPatches';
+import { listDistinct } from '../utils/collections';
 import { seatCountsQuery } from './useProgramme';
 import { scheduleQuery } from './useSchedule';
 
@@ -15,12 +17,24 @@ export function useRefreshSeats() {
     );
 }
 
-function useSeatMutation(mutationFn) {
+/** `getReservedIds(ids, sessionId)` returns the user's seats after a successful `mutationFn`. */
+function useSeatMutation(mutationFn, getReservedIds = ids => ids) {
+  const queryClient = useQueryClient();
   const refreshSeats = useRefreshSeats();
   return useMutation({
     mutationFn,
-    // Awaited, so that the button stays busy until it can show the new state.
-    onSuccess: refreshSeats,
+    onSuccess(_result, sessionId) {
+      // Keeps the seat's state correct if the refetch fails.
+      patchQueries(queryClient, scheduleQuery.queryKey, schedule => ({
+        ...schedule,
+        reservedSessionIds: getReservedIds(
+          schedule.reservedSessionIds,
+          sessionId,
+        ),
+      }));
+      // Awaited, so that the button stays busy until the counts are current.
+      return refreshSeats();
+    },
     // Not awaited. A refusal means stale counts, and a timeout may have taken effect.
     onError() {
       refreshSeats();
@@ -29,11 +43,15 @@ function useSeatMutation(mutationFn) {
 }
 
 export function useReserveSeat() {
-  return useSeatMutation(programmeApi.reserveSeat);
+  return useSeatMutation(programmeApi.reserveSeat, (ids, sessionId) =>
+    listDistinct([...ids, sessionId]),
+  );
 }
 
 export function useCancelReservation() {
-  return useSeatMutation(programmeApi.cancelReservation);
+  return useSeatMutation(programmeApi.cancelReservation, (ids, sessionId) =>
+    ids.filter(id => id !== sessionId),
+  );
 }
 
 export function useJoinWaitlist() {

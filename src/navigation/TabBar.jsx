@@ -8,9 +8,11 @@ const useNoBadgeCount = () => 0;
 
 export function TabBar({ tabs, state, navigation, insets }) {
   function selectTab(index) {
-    const { key, name } = state.routes[index];
+    const { key, name, params } = state.routes[index];
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
+    if (index !== state.index) {
+      navigation.navigate(name, params);
+    }
   }
 
   return (

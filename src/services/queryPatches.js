@@ -6,9 +6,10 @@ function waitForFetch(query) {
 /**
  * Replaces the data of each query under `queryKey` with `patch(data, fullKey)`.
  * A response in flight can predate the change, so `patch` runs on it too and must be idempotent.
+ * The returned promise resolves once it has.
  */
 export function patchQueries(queryClient, queryKey, patch) {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+  async function patchQuery(query) {
     const applyPatch = () =>
       queryClient.setQueryData(
         query.queryKey,
@@ -20,9 +21,14 @@ export function patchQueries(queryClient, queryKey, patch) {
       );
     applyPatch();
     if (query.state.fetchStatus === 'fetching') {
-      waitForFetch(query).then(applyPatch);
+      await waitForFetch(query);
+      applyPatch();
     }
   }
+
+  return Promise.all(
+    queryClient.getQueryCache().findAll({ queryKey }).map(patchQuery),
+  );
 }
 
 /** Refetches the queries under `queryKey`, after any fetch in flight has delivered its data. */

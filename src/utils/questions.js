@@ -19,7 +19,7 @@ export function sortQuestions(questions) {
 }
 
 /** Applies `changes` to `question`, except an upvote total older than its own. */
-export function mergeQuestion(question, changes) {
+function mergeQuestion(question, changes) {
   const { upvoteCount, upvoteVersion } =
     changes.upvoteVersion > question.upvoteVersion ? changes : question;
   return { ...question, ...changes, upvoteCount, upvoteVersion };

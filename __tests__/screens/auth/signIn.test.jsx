@@ -1,12 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../support/fakeApi';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 async function submitEmail(email) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
-  await advanceTime();
+  await pressButton('Send me a code');
 }
 
 test('a malformed e-mail is refused without a request', async () => {
@@ -43,4 +42,30 @@ test('a pasted code is submitted without its separator', async () => {
     email: 'maya@example.org',
     code: '481902',
   });
+});
+
+test('a digit typed after a refused code starts a new one', async () => {
+  const responses = {
+    'POST /auth/verify': createErrorResponse(401, 'code_incorrect'),
+  };
+  await renderApp({ user: null, responses });
+  await submitEmail('maya@example.org');
+  const input = screen.getByLabelText('6-digit code');
+  fireEvent.changeText(input, '481902');
+  await advanceTime();
+
+  fireEvent.changeText(input, '4819027');
+
+  expect(input).toHaveDisplayValue('7');
+});
+
+test('the back button returns from the code to the typed e-mail', async () => {
+  const { adapters } = await renderApp({ user: null });
+  await submitEmail('maya@example.org');
+
+  act(adapters.backButton.emitPress);
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+    'maya@example.org',
+  );
 });

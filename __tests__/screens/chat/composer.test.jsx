@@ -3,10 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createMessage,
   createSummary,
-  pressButton,
   renderGeneral,
 } from '../../support/chatSamples';
-import { openScreen } from '../../support/renderApp';
+import { openScreen, pressButton } from '../../support/renderApp';
 
 const getInput = () => screen.getByLabelText('Message');
 

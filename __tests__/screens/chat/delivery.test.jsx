@@ -6,12 +6,11 @@ import {
   createSummary,
   listShownTexts,
   PAGE_SIZE,
-  pressButton,
   PRIYA,
   renderChat,
   renderGeneral,
 } from '../../support/chatSamples';
-import { advanceTime } from '../../support/renderApp';
+import { advanceTime, pressButton } from '../../support/renderApp';
 
 const MESSAGES = 'GET /conversations/{conversation_id}/messages';
 const CHANGES = 'GET /conversations/{conversation_id}/changes';

@@ -64,6 +64,16 @@ describe('sign-out', () => {
     expect(adapters.files.clear).toHaveBeenCalledTimes(1);
   });
 
+  test('does not wait for the server', async () => {
+    await openMeTab({
+      responses: { 'POST /auth/sign-out': () => new Promise(() => {}) },
+    });
+
+    await pressTexts('Sign out', 'Sign out');
+
+    expect(screen.getByText('Send me a code')).toBeOnTheScreen();
+  });
+
   test('can be cancelled', async () => {
     const { adapters } = await openMeTab();
 

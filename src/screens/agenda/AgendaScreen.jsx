@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -21,6 +21,24 @@ import { AgendaList } from './components/AgendaList';
 import { AgendaSkeleton } from './components/AgendaSkeleton';
 import { EmptySchedule } from './components/EmptySchedule';
 
+/** Selects today when the open tab is pressed again. Returns the number of such presses. */
+function useTabReselection(navigation) {
+  const [pressCount, setPressCount] = useState(0);
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) {
+          navigation.setParams({ day: undefined });
+          setPressCount(count => count + 1);
+        }
+      }),
+    [navigation],
+  );
+
+  return pressCount;
+}
+
 /** The selected day is the route's `day` parameter, so that other screens can set it. */
 export function AgendaScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -28,6 +46,7 @@ export function AgendaScreen({ navigation, route }) {
   const sessionsQuery = useSessions();
   const refreshSeats = useRefreshSeats();
   const planIds = new Set(useDayPlan().map(item => item.id));
+  const tabPressCount = useTabReselection(navigation);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
@@ -82,8 +101,8 @@ export function AgendaScreen({ navigation, route }) {
       <QueryView query={sessionsQuery} skeleton={<AgendaSkeleton />} isPadded>
         {sessions => (
           <AgendaList
-            // A new selection starts at its own current slot.
-            key={JSON.stringify([day, filters, isSearching])}
+            // A new key remounts the list at its current slot.
+            key={JSON.stringify([day, filters, isSearching, tabPressCount])}
             sessions={filterSessions(sessions, {
               day,
               filters,

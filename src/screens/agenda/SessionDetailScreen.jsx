@@ -16,6 +16,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useProgramme';
 import { useSchedule } from '../../hooks/useSchedule';
 import { useToggleStar } from '../../hooks/useToggleStar';
+import { acceptsFeedback } from '../../utils/questions';
 import { hasEnded, isInProgress } from '../../utils/time';
 import { RatingCard } from '../live/components/RatingCard';
 import { SessionLiveRows } from '../live/components/SessionLiveRows';
@@ -53,7 +54,7 @@ function SessionDetail({ session }) {
   const now = useNow();
   const toggleStar = useToggleStar();
   const isStarred = useSchedule().starredIds.has(session.id);
-  const isActive = session.status === 'scheduled' && session.type !== 'break';
+  const isActive = acceptsFeedback(session);
 
   const footer =
     session.type === 'workshop' ? (

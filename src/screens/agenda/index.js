@@ -1,7 +1,7 @@
 import { AgendaScreen } from './AgendaScreen';
-import { ScheduleSync } from './components/ScheduleSync';
 import { MyScheduleScreen } from './MyScheduleScreen';
 import { MyWorkshopsScreen } from './MyWorkshopsScreen';
+import { ScheduleSync } from './ScheduleSync';
 import { SessionDetailScreen } from './SessionDetailScreen';
 import { SpeakerProfileScreen } from './SpeakerProfileScreen';
 

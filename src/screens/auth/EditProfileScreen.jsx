@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Header, ScrollScreen } from '../../components';
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { useCurrentUser, useUpdateProfile } from '../../hooks/useAccount';
+import {
+  useCurrentUser,
+  useIsUploadingPhoto,
+  useUpdateProfile,
+} from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { spacing } from '../../theme';
 import { showFieldErrors } from '../../utils/forms';
@@ -20,8 +24,11 @@ export function EditProfileScreen({ navigation }) {
   const { showToast } = useFeedback();
   const user = useCurrentUser();
   const updateProfile = useUpdateProfile();
+  const isUploadingPhoto = useIsUploadingPhoto();
   const form = useForm({ defaultValues: getProfileValues(user) });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const allowLeaving = useDiscardGuard(
+    form.formState.isDirty || isUploadingPhoto,
+  );
 
   const saveProfile = form.handleSubmit(profile =>
     updateProfile.mutate(profile, {
@@ -41,6 +48,7 @@ export function EditProfileScreen({ navigation }) {
       footer={
         <Button
           label={t('common.save')}
+          disabled={isUploadingPhoto}
           isBusy={updateProfile.isPending}
           onPress={saveProfile}
         />

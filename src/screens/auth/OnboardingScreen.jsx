@@ -12,9 +12,15 @@ import {
   ScrollScreen,
 } from '../../components';
 import { useAuth } from '../../contexts/AuthContext';
-import { useCompleteOnboarding, useCurrentUser } from '../../hooks/useAccount';
+import {
+  useCompleteOnboarding,
+  useCurrentUser,
+  useIsUploadingPhoto,
+} from '../../hooks/useAccount';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useCategories } from '../../hooks/useEvent';
 import { spacing } from '../../theme';
+import { showFieldErrors } from '../../utils/forms';
 import { ConductField } from './components/ConductField';
 import {
   DetailFields,
@@ -23,15 +29,22 @@ import {
   PrivacyFields,
 } from './components/ProfileFields';
 
+const FIELD_NAMES_BY_STEP = {
+  details: ['photoUrl', 'name', 'title', 'company', 'bio'],
+  interests: ['seekCategoryIds', 'offerCategoryIds'],
+};
+
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const { signOut } = useAuth();
   const user = useCurrentUser();
   const hasCategories = useCategories().length > 0;
   const completeOnboarding = useCompleteOnboarding();
-  const { control, handleSubmit } = useForm({
+  const isUploadingPhoto = useIsUploadingPhoto();
+  const form = useForm({
     defaultValues: { ...getProfileValues(user), acceptsCodeOfConduct: false },
   });
+  const { control } = form;
   const [stepIndex, setStepIndex] = useState(0);
 
   const steps = ['details', hasCategories && 'interests', 'privacy'].filter(
@@ -40,9 +53,21 @@ export function OnboardingScreen() {
   const step = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
   const showPreviousStep = () => setStepIndex(stepIndex - 1);
-  const submitStep = handleSubmit(profile =>
+  useBackButton(stepIndex > 0, showPreviousStep);
+
+  function showInvalidStep(error) {
+    const invalidIndex = steps.findIndex(stepName =>
+      FIELD_NAMES_BY_STEP[stepName]?.some(name => error.fields?.[name]),
+    );
+    if (invalidIndex !== -1) {
+      setStepIndex(invalidIndex);
+    }
+    showFieldErrors(form, error);
+  }
+
+  const submitStep = form.handleSubmit(profile =>
     isLastStep
-      ? completeOnboarding.mutate(profile)
+      ? completeOnboarding.mutate(profile, { onError: showInvalidStep })
       : setStepIndex(stepIndex + 1),
   );
 
@@ -60,6 +85,7 @@ export function OnboardingScreen() {
           <Button
             fills
             label={t(`auth.onboarding.${isLastStep ? 'finish' : 'continue'}`)}
+            disabled={isUploadingPhoto}
             isBusy={completeOnboarding.isPending}
             onPress={submitStep}
           />

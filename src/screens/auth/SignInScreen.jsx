@@ -11,6 +11,7 @@ import {
   LogoTile,
   ScrollScreen,
 } from '../../components';
+import { useBackButton } from '../../hooks/useBackButton';
 import { eventQuery } from '../../hooks/useEvent';
 import { colors, radii, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
@@ -25,6 +26,8 @@ export function SignInScreen() {
   const { data: event } = useQuery(eventQuery);
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const showEmailStep = () => setIsCodeSent(false);
+  useBackButton(isCodeSent, showEmailStep);
 
   function showCodeStep(recipient) {
     setEmail(recipient);
@@ -64,7 +67,7 @@ export function SignInScreen() {
           variant="text"
           isCompact
           label={t('auth.differentEmail')}
-          onPress={() => setIsCodeSent(false)}
+          onPress={showEmailStep}
         />
       )}
       {!isCodeSent && event && (

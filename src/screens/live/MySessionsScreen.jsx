@@ -21,12 +21,7 @@ export function MySessionsScreen({ navigation }) {
             body={t('live.feedback.noSessionsBody')}
             action={{
               label: t('live.feedback.browseAgenda'),
-              onPress: () =>
-                navigation.navigate(
-                  'Tabs',
-                  { screen: 'Agenda' },
-                  { pop: true },
-                ),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Agenda' }),
             }}
           />
         }

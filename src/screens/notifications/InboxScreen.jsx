@@ -71,8 +71,7 @@ export function InboxScreen({ navigation }) {
       body={t('notifications.inbox.emptyBody')}
       action={{
         label: t('notifications.inbox.emptyAction'),
-        onPress: () =>
-          navigation.navigate('Tabs', { screen: 'Agenda' }, { pop: true }),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Agenda' }),
       }}
     />
   );

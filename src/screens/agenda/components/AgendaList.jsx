@@ -33,6 +33,7 @@ export function AgendaList({ sessions, isSearching, ...listProps }) {
   return (
     <CardList
       data={sessions}
+      scrollsToTopOnTabPress={false}
       renderItem={renderSession}
       getItemType={getSessionType}
       initialScrollIndex={initialIndex || undefined}

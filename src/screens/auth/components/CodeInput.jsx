@@ -9,6 +9,17 @@ export const CODE_LENGTH = 6;
 /** Six boxes under one invisible input, so that paste and autofill work. */
 export function CodeInput({ value, hasError, onChange }) {
   const { t } = useTranslation();
+
+  function changeText(text) {
+    const digits = text.replace(/\D/g, '');
+    // Digits typed or autofilled after a refused code replace it.
+    const startIndex =
+      hasError && digits.length > CODE_LENGTH && digits.startsWith(value)
+        ? CODE_LENGTH
+        : 0;
+    onChange(digits.slice(startIndex, startIndex + CODE_LENGTH));
+  }
+
   return (
     <View>
       <Row aria-hidden>
@@ -35,9 +46,7 @@ export function CodeInput({ value, hasError, onChange }) {
         selectionColor={colors.transparent}
         value={value}
         style={[StyleSheet.absoluteFill, styles.input]}
-        onChangeText={text =>
-          onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
-        }
+        onChangeText={changeText}
       />
     </View>
   );

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { ListGroup, ListRow } from '../../../components';
 import { useAuth } from '../../../contexts/AuthContext';
@@ -17,7 +15,6 @@ export function AccountMenu() {
   const { requestConfirmation } = useFeedback();
   const { email } = useCurrentUser();
   const unsyncedCount = useUnsyncedLeadCount();
-  const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
@@ -29,7 +26,6 @@ export function AccountMenu() {
       isDestructive: unsyncedCount > 0,
     });
     if (isConfirmed) {
-      setIsSigningOut(true);
       await signOut();
     }
   }
@@ -41,15 +37,7 @@ export function AccountMenu() {
         tone={tones.neutral}
         label={t('common.signOut')}
         hint={email}
-        trailing={
-          isSigningOut && (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={tones.neutral.color}
-            />
-          )
-        }
-        onPress={isSigningOut ? undefined : confirmSignOut}
+        onPress={confirmSignOut}
       />
       <ListRow
         icon="trash-outline"
