@@ -12,6 +12,7 @@ export function Avatar({ person, size = 50, tone, style }) {
   return (
     <View
       aria-hidden
+      testID="avatar"
       style={[
         styles.avatar,
         {

@@ -16,7 +16,11 @@ export function TabBar({ tabs, state, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      testID="tab-bar"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {tabs.map((tab, index) => (
         <TabButton
           key={tab.name}

@@ -42,7 +42,12 @@ export function SignInScreen() {
     >
       <Column gap="xs" style={styles.brand}>
         <LogoTile />
-        <AppText role="heading" variant="title" style={styles.appName}>
+        <AppText
+          role="heading"
+          variant="title"
+          isCentered
+          style={styles.appName}
+        >
           {t('common.appName')}
         </AppText>
         <AppText variant="bodySmall" color={colors.secondaryOnTint} isCentered>
