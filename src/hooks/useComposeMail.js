@@ -12,7 +12,7 @@ export function useComposeMail() {
     // An address may contain "?" and "&", which would start header fields.
     const recipient = email.split('@').map(encodeURIComponent).join('@');
     Linking.openURL(`mailto:${recipient}`).catch(() =>
-      showToast(t('me.eventInfo.noMailApp', { email }), 'warning'),
+      showToast(t('common.noMailApp', { email }), 'warning'),
     );
   };
 }

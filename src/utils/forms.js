@@ -22,9 +22,16 @@ export function createEmailRules() {
   };
 }
 
-/** Shows each field message of the `ApiError` `error` beside its field in `form`. */
+/**
+ * Shows each field message of the `ApiError` `error` beside its field in `form`; an item's
+ * ("meetingPoints.0") goes beside its list.
+ */
 export function showFieldErrors(form, error) {
-  Object.entries(error.fields ?? {}).forEach(([name, [message]]) =>
-    form.setError(name, { message }),
-  );
+  for (const [path, [message]] of Object.entries(error.fields ?? {})) {
+    const [name] = path.split('.');
+    // react-hook-form never clears an error without a field, which would block every submit.
+    if (name in form.getValues()) {
+      form.setError(name, { message });
+    }
+  }
 }

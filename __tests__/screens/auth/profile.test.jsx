@@ -63,6 +63,20 @@ describe('profile editor', () => {
     expect(screen.getByText('Not allowed.')).toBeOnTheScreen();
   });
 
+  test('an error on a name without a field does not block the next save', async () => {
+    const { requests } = await renderApp({
+      responses: { 'PATCH /me': createFieldError('role') },
+    });
+    await openScreen('EditProfile');
+    await pressButton('Save');
+
+    await pressButton('Save');
+
+    expect(
+      requests.filter(({ operation }) => operation === 'PATCH /me'),
+    ).toHaveLength(2);
+  });
+
   test('a deleted category is not sent', async () => {
     const { requests } = await renderApp({
       user: { seekCategoryIds: [SAMPLE_ID, 'deleted'] },

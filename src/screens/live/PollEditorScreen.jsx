@@ -6,7 +6,6 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAllPolls, useDeletePoll, useSavePoll } from '../../hooks/usePolls';
 import { getRequestLimit } from '../../services/apiLimits';
-import { showFieldErrors } from '../../utils/forms';
 import { PollOptionFields, PollSessionField } from './components/PollFields';
 
 const NEW_POLL = {
@@ -43,7 +42,6 @@ export function PollEditorScreen({ navigation, route }) {
   const submitPoll = form.handleSubmit(values =>
     savePoll.mutate(values, {
       onSuccess: () => finishEditing(t('live.editor.saved')),
-      onError: error => showFieldErrors(form, error),
     }),
   );
 

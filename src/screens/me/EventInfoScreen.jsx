@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import {
   AppText,
@@ -11,7 +10,7 @@ import {
   Logo,
   ScrollScreen,
 } from '../../components';
-import { useFeedback } from '../../contexts/FeedbackContext';
+import { useComposeMail } from '../../hooks/useComposeMail';
 import { useEvent, useEventTime } from '../../hooks/useEvent';
 import { colors } from '../../theme';
 
@@ -22,18 +21,9 @@ function getTimeZoneCity(timeZone) {
 
 export function EventInfoScreen() {
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
+  const composeMail = useComposeMail();
   const event = useEvent();
   const eventTime = useEventTime();
-
-  function composeSupportMail() {
-    Linking.openURL(`mailto:${event.supportEmail}`).catch(() =>
-      showToast(
-        t('me.eventInfo.noMailApp', { email: event.supportEmail }),
-        'warning',
-      ),
-    );
-  }
 
   return (
     <ScrollScreen header={<Header title={t('me.eventInfo.title')} />}>
@@ -64,7 +54,7 @@ export function EventInfoScreen() {
           icon="mail-outline"
           label={t('me.eventInfo.support')}
           hint={event.supportEmail}
-          onPress={composeSupportMail}
+          onPress={() => composeMail(event.supportEmail)}
         />
       </ListGroup>
       <PolicyCard

@@ -6,18 +6,6 @@ import { useFeedback } from '../../../contexts/FeedbackContext';
 import { spacing } from '../../../theme';
 import { showFieldErrors } from '../../../utils/forms';
 
-/**
- * Keys the server's `fields` ("meetingPoints.0") by the form's field names. An error on
- * a name outside `values` is dropped: react-hook-form would never clear it.
- */
-function pickFormErrors(fields = {}, values) {
-  return Object.fromEntries(
-    Object.entries(fields)
-      .map(([path, messages]) => [path.split('.')[0], messages])
-      .filter(([name]) => name in values),
-  );
-}
-
 /** A screen for the fields of `form`. Its button validates them and awaits `onSave(values)`. */
 export function EditorScreen({ form, saveLabel, onSave, ...screenProps }) {
   const { t } = useTranslation();
@@ -27,7 +15,7 @@ export function EditorScreen({ form, saveLabel, onSave, ...screenProps }) {
     try {
       await onSave(values);
     } catch (error) {
-      showFieldErrors(form, { fields: pickFormErrors(error.fields, values) });
+      showFieldErrors(form, error);
       showError(error);
     }
   }
