@@ -42,7 +42,7 @@ class User(Base):
     networking_opt_in: Mapped[bool] = mapped_column(default=False)
     share_email_with_exhibitors: Mapped[bool] = mapped_column(default=False)
     badge_code: Mapped[str] = mapped_column(unique=True, default=generate_badge_code)
-    push_token: Mapped[str | None]
+    push_token: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[Timestamp]
     # Set by the owner's first profile save. From then on, imports leave the profile unchanged.
     onboarded_at: Mapped[datetime | None]

@@ -15,7 +15,9 @@ from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
+from health_summit.core.compression import compress_bytes
 from health_summit.core.models import Base
+from health_summit.core.queries import execute_write
 from health_summit.core.transaction import commit_transaction, run_before_commit
 from health_summit.extensions import db
 from health_summit.realtime.emit import GENERAL_ROOM, emit_after_commit
@@ -45,6 +47,9 @@ class CachedBody:
 
 
 VERSION_QUERY = select(ListVersion.version).where(ListVersion.name == bindparam("name"))
+UPSERT_VERSION = insert(ListVersion).on_conflict_do_update(
+    index_elements=[ListVersion.name], set_={"version": insert(ListVersion).excluded.version}
+)
 
 cached_bodies: dict[SharedList, CachedBody] = {}
 rebuild_locks: defaultdict[SharedList, Lock] = defaultdict(Lock)
@@ -63,11 +68,7 @@ def get_list_version(name: SharedList) -> UUID:
 
 def replace_list_version(name: SharedList) -> UUID:
     version = uuid4()
-    db.session.execute(
-        insert(ListVersion)
-        .values(name=name, version=version)
-        .on_conflict_do_update(index_elements=[ListVersion.name], set_={"version": version})
-    )
+    execute_write(UPSERT_VERSION, name=name, version=version)
     return version
 
 
@@ -96,7 +97,7 @@ def get_cached_body(name: SharedList, version: UUID, serialize: Callable[[], obj
         body = cached_bodies.get(name)
         if body is None or body.version != version:
             json_bytes = json.dumps(serialize(), separators=(",", ":")).encode()
-            body = cached_bodies[name] = CachedBody(version, gzip.compress(json_bytes, 5))
+            body = cached_bodies[name] = CachedBody(version, compress_bytes(json_bytes, level=5))
     return body
 
 

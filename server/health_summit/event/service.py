@@ -18,6 +18,8 @@ def get_event() -> Event:
     event = db.session.get(Event, EVENT_ID)
     if event is None:
         raise NotFoundError("Event", code="event_not_configured")
+    # The identity map is weak. With this reference, later calls in the session run no query.
+    db.session.info["event"] = event
     return event
 
 

@@ -10,10 +10,12 @@ from sqlalchemy.orm import selectinload
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import get_or_raise
+from health_summit.core.queries import execute_write, get_or_raise
 from health_summit.event.service import get_event
 from health_summit.expo.models import Exhibitor, StandView
 from health_summit.extensions import db
+
+INSERT_STAND_VIEW = insert(StandView).on_conflict_do_nothing()
 
 
 def list_exhibitors() -> Sequence[Exhibitor]:
@@ -30,10 +32,8 @@ def record_stand_view(viewer: User, exhibitor_id: UUID) -> None:
     if viewer.exhibitor_id == exhibitor_id:
         return
     local_date = get_now().astimezone(get_event().zone).date()
-    db.session.execute(
-        insert(StandView)
-        .values(exhibitor_id=exhibitor_id, user_id=viewer.id, viewed_on=local_date)
-        .on_conflict_do_nothing()
+    execute_write(
+        INSERT_STAND_VIEW, exhibitor_id=exhibitor_id, user_id=viewer.id, viewed_on=local_date
     )
 
 

@@ -5,14 +5,14 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, delete, select
+from sqlalchemy import Row, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import email_sharing_changed, user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import get_or_raise
+from health_summit.core.queries import execute_write, get_or_raise
 from health_summit.core.transaction import run_before_commit
 from health_summit.errors import ConflictError, NotFoundError
 from health_summit.expo.models import Exhibitor
@@ -30,12 +30,17 @@ CONTACT_HOLDERS_QUERY = (
     )
     .join(Lead)
     .outerjoin(ContactWithdrawal, WITHDRAWAL_OF_LEAD)
+    .where(Lead.user_id == bindparam("user_id"))
     .order_by(Lead.captured_at, Lead.id)
 )
+BOUND_KEY: dict[str, Any] = {"exhibitor_id": bindparam("exhibitor_id"), "user_id": bindparam("user_id")}
+LOCKED_LEAD_QUERY = select(Lead).filter_by(**BOUND_KEY).with_for_update()
+INSERT_WITHDRAWAL = insert(ContactWithdrawal).on_conflict_do_nothing()
+DELETE_WITHDRAWAL = delete(ContactWithdrawal).filter_by(**BOUND_KEY)
 
 
 def list_contact_holders(user: User) -> Sequence[Row[*tuple[Any, ...]]]:
-    return db.session.execute(CONTACT_HOLDERS_QUERY.where(Lead.user_id == user.id)).all()
+    return db.session.execute(CONTACT_HOLDERS_QUERY, {"user_id": user.id}).all()
 
 
 def share_contact(user: User, exhibitor_id: UUID) -> None:
@@ -47,19 +52,17 @@ def share_contact(user: User, exhibitor_id: UUID) -> None:
         exhibitor_id, user, source=LeadSource.SELF_SHARE, captured_at=get_now()
     )
     lead.self_shared_at = get_now()
-    db.session.execute(
-        delete(ContactWithdrawal).filter_by(exhibitor_id=exhibitor_id, user_id=user.id)
-    )
+    execute_write(DELETE_WITHDRAWAL, exhibitor_id=exhibitor_id, user_id=user.id)
     storage.publish_lead_change(lead)
 
 
 def withdraw_contact(user: User, exhibitor_id: UUID) -> None:
     """Reduce `user` to the name and company snapshot on the exhibitor's lead."""
     key = {"exhibitor_id": exhibitor_id, "user_id": user.id}
-    lead = db.session.scalar(select(Lead).filter_by(**key).with_for_update())
+    lead = db.session.scalar(LOCKED_LEAD_QUERY, key)
     if lead is None:
         raise NotFoundError("Lead")
-    db.session.execute(insert(ContactWithdrawal).values(key).on_conflict_do_nothing())
+    execute_write(INSERT_WITHDRAWAL, **key)
     storage.publish_lead_change(lead)
 
 

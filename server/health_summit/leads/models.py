@@ -36,7 +36,7 @@ class Lead(Base):
     exhibitor_id: Mapped[UUID] = mapped_column(ForeignKey("exhibitors.id", ondelete="CASCADE"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # These three describe the earliest capture. `captured_by_id` is null for `self_share`.
-    captured_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    captured_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     source: Mapped[LeadSource]
     captured_at: Mapped[Timestamp]
     # All that the exhibitor sees of the person after a withdrawal or an account deletion.

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Text, and_, case, cast, or_, select
+from sqlalchemy import ColumnElement, Row, bindparam, case, cast, or_, select
 from sqlalchemy.orm import aliased
 
 from health_summit.accounts.models import User
@@ -13,7 +13,7 @@ from health_summit.extensions import db
 from health_summit.leads.models import ContactWithdrawal, Lead
 from health_summit.leads.permissions import IS_ACTIVE_LEAD, WITHDRAWAL_OF_LEAD
 from health_summit.leads.schemas import LeadSchema
-from health_summit.media.urls import MEDIA_URL_PREFIX
+from health_summit.media.urls import select_media_url
 
 Staff = aliased(User)
 IS_EMAIL_SHARED = or_(User.share_email_with_exhibitors, Lead.self_shared_at.is_not(None))
@@ -33,7 +33,7 @@ VISIBLE_LEADS = (
         show_if_active(User.name, "name", Lead.name_snapshot),
         show_if_active(User.company, "company", Lead.company_snapshot),
         show_if_active(User.title, "title", ""),
-        show_if_active(MEDIA_URL_PREFIX + cast(User.photo_id, Text), "photo_url"),
+        show_if_active(select_media_url(User.photo_id), "photo_url"),
         show_if_active(case((IS_EMAIL_SHARED, User.email)), "email"),
         show_if_active(User.offer_category_ids, "offer_category_ids", NO_CATEGORIES),
         show_if_active(User.seek_category_ids, "seek_category_ids", NO_CATEGORIES),
@@ -54,21 +54,25 @@ VISIBLE_LEADS = (
     .outerjoin(ContactWithdrawal, WITHDRAWAL_OF_LEAD)
     .subquery("visible_leads")
 )
+IS_OF_EXHIBITOR = VISIBLE_LEADS.c.exhibitor_id == bindparam("exhibitor_id")
+LEADS_QUERY = select(VISIBLE_LEADS).where(IS_OF_EXHIBITOR)
+LEAD_BY_ID_QUERY = LEADS_QUERY.where(VISIBLE_LEADS.c.id == bindparam("lead_id"))
+LEADS_JSON_QUERY = select_json_list(
+    VISIBLE_LEADS, LeadSchema(), VISIBLE_LEADS.c.captured_at.desc(), VISIBLE_LEADS.c.id
+).where(IS_OF_EXHIBITOR)
 
 
 def find_visible_lead(exhibitor_id: UUID, lead_id: UUID | None) -> Row[Any] | None:
-    is_match = and_(VISIBLE_LEADS.c.exhibitor_id == exhibitor_id, VISIBLE_LEADS.c.id == lead_id)
-    return db.session.execute(select(VISIBLE_LEADS).where(is_match)).one_or_none()
+    parameters = {"exhibitor_id": exhibitor_id, "lead_id": lead_id}
+    return db.session.execute(LEAD_BY_ID_QUERY, parameters).one_or_none()
 
 
 def list_visible_leads(exhibitor_id: UUID) -> Sequence[Row[Any]]:
     """Return the exhibitor's leads, oldest first."""
-    query = select(VISIBLE_LEADS).where(VISIBLE_LEADS.c.exhibitor_id == exhibitor_id)
-    return db.session.execute(query.order_by(VISIBLE_LEADS.c.captured_at, VISIBLE_LEADS.c.id)).all()
+    query = LEADS_QUERY.order_by(VISIBLE_LEADS.c.captured_at, VISIBLE_LEADS.c.id)
+    return db.session.execute(query, {"exhibitor_id": exhibitor_id}).all()
 
 
 def serialize_visible_leads(exhibitor_id: UUID) -> str:
     """Return the exhibitor's leads as a JSON array of `LeadSchema`, newest first."""
-    columns = VISIBLE_LEADS.c
-    query = select_json_list(VISIBLE_LEADS, LeadSchema(), columns.captured_at.desc(), columns.id)
-    return db.session.scalars(query.where(columns.exhibitor_id == exhibitor_id)).one()
+    return db.session.scalars(LEADS_JSON_QUERY, {"exhibitor_id": exhibitor_id}).one()

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import RetiredBadgeCode, User
@@ -18,6 +18,15 @@ from health_summit.leads.merging import apply_changes
 from health_summit.leads.models import Lead, LeadOperation, LeadSource
 from health_summit.leads.permissions import require_exhibitor_id
 from health_summit.leads.queries import find_visible_lead
+
+CLAIM_OPERATION = insert(LeadOperation).on_conflict_do_nothing().returning(LeadOperation)
+LOCKED_LEAD_QUERY = (
+    select(Lead)
+    .filter_by(id=bindparam("lead_id"), exhibitor_id=bindparam("exhibitor_id"))
+    .with_for_update()
+)
+USERS_QUERY = select(User).where(User.deleted_at.is_(None))
+BADGE_OWNER_QUERY = USERS_QUERY.where(User.badge_code == bindparam("code"))
 
 
 @dataclass(frozen=True)
@@ -70,12 +79,7 @@ def delete_lead(staff: User, lead_id: UUID) -> None:
 
 def claim_operation(staff: User, operation_id: str) -> LeadOperation | None:
     """Record the operation. Return None if it is a replay, after waiting for the original."""
-    return db.session.scalar(
-        insert(LeadOperation)
-        .values(staff_id=staff.id, id=operation_id)
-        .on_conflict_do_nothing()
-        .returning(LeadOperation)
-    )
+    return db.session.scalar(CLAIM_OPERATION, {"staff_id": staff.id, "id": operation_id})
 
 
 def get_replay_result(staff: User, operation_id: str) -> OperationResult:
@@ -84,8 +88,8 @@ def get_replay_result(staff: User, operation_id: str) -> OperationResult:
 
 
 def lock_lead(staff: User, lead_id: UUID) -> Lead:
-    query = select(Lead).filter_by(id=lead_id, exhibitor_id=require_exhibitor_id(staff))
-    lead = db.session.scalar(query.with_for_update())
+    parameters = {"lead_id": lead_id, "exhibitor_id": require_exhibitor_id(staff)}
+    lead = db.session.scalar(LOCKED_LEAD_QUERY, parameters)
     if lead is None:
         raise NotFoundError("Lead", code="lead_not_found")
     return lead
@@ -94,9 +98,8 @@ def lock_lead(staff: User, lead_id: UUID) -> Lead:
 def get_badge_owner(typed_code: str, captured_at: datetime) -> User:
     """Return the user whose badge carried `typed_code` at `captured_at`."""
     code = "".join(typed_code.split()).upper()
-    users = select(User).where(User.deleted_at.is_(None))
-    owner = db.session.scalar(users.where(User.badge_code == code)) or db.session.scalar(
-        users.join(RetiredBadgeCode).where(
+    owner = db.session.scalar(BADGE_OWNER_QUERY, {"code": code}) or db.session.scalar(
+        USERS_QUERY.join(RetiredBadgeCode).where(
             RetiredBadgeCode.code == code, RetiredBadgeCode.retired_at > captured_at
         )
     )

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
@@ -14,6 +14,13 @@ from health_summit.leads.models import Lead, LeadSource
 from health_summit.leads.queries import find_visible_lead
 from health_summit.leads.schemas import LeadSchema
 from health_summit.realtime.emit import emit_after_commit, get_user_room
+
+NEW_LEAD = insert(Lead)
+# Unlike DO NOTHING, this update locks and returns the existing row.
+UPSERT_LEAD = NEW_LEAD.on_conflict_do_update(
+    index_elements=[Lead.exhibitor_id, Lead.user_id], set_={"user_id": NEW_LEAD.excluded.user_id}
+).returning(Lead)
+STAFF_IDS_QUERY = select(User.id).filter_by(exhibitor_id=bindparam("exhibitor_id"))
 
 lead_schema = LeadSchema()
 
@@ -28,24 +35,17 @@ def capture_lead(
 ) -> tuple[Lead, bool]:
     """Return the exhibitor's lead for `person`, locked, and whether this call created it."""
     new_id = uuid4()
-    lead = db.session.scalars(
-        insert(Lead)
-        .values(
-            id=new_id,
-            exhibitor_id=exhibitor_id,
-            user_id=person.id,
-            source=source,
-            captured_at=captured_at,
-            captured_by_id=captured_by_id,
-            name_snapshot=person.name,
-            company_snapshot=person.company,
-        )
-        # Unlike DO NOTHING, this update locks and returns the existing row.
-        .on_conflict_do_update(
-            index_elements=[Lead.exhibitor_id, Lead.user_id], set_={"user_id": person.id}
-        )
-        .returning(Lead)
-    ).one()
+    values = {
+        "id": new_id,
+        "exhibitor_id": exhibitor_id,
+        "user_id": person.id,
+        "source": source,
+        "captured_at": captured_at,
+        "captured_by_id": captured_by_id,
+        "name_snapshot": person.name,
+        "company_snapshot": person.company,
+    }
+    lead = db.session.scalars(UPSERT_LEAD, values).one()
     if captured_at < lead.captured_at:
         lead.source, lead.captured_at, lead.captured_by_id = source, captured_at, captured_by_id
     return lead, lead.id == new_id
@@ -61,7 +61,7 @@ def publish_lead_change(lead: Lead) -> Row[Any] | None:
 
 
 def emit_to_staff(exhibitor_id: UUID, event_name: str, payload: object) -> None:
-    staff_ids = db.session.scalars(select(User.id).where(User.exhibitor_id == exhibitor_id))
+    staff_ids = db.session.scalars(STAFF_IDS_QUERY, {"exhibitor_id": exhibitor_id})
     emit_after_commit(event_name, payload, *map(get_user_room, staff_ids))
 
 

@@ -3,31 +3,35 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 
 from health_summit.accounts.models import User
 from health_summit.extensions import db
 from health_summit.meetings.models import Meeting
 
+LOCKED_USERS_QUERY = (
+    select(User)
+    .where(User.id.in_(bindparam("user_ids")))
+    .order_by(User.id)
+    # FOR NO KEY UPDATE does not block inserts of rows that reference these users.
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def lock_users(user_ids: Collection[UUID]) -> Sequence[User]:
     """Lock and reload `user_ids`, which serializes all changes to one person's meetings."""
-    return db.session.scalars(
-        select(User)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        # FOR NO KEY UPDATE does not block inserts of rows that reference these users.
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    ).all()
+    return db.session.scalars(LOCKED_USERS_QUERY, {"user_ids": list(user_ids)}).all()
 
 
-def lock_meetings(*conditions: ColumnElement[bool], skip_locked: bool = False) -> Sequence[Meeting]:
-    """Lock and reload the meetings that satisfy all `conditions`."""
-    return db.session.scalars(
+def select_locked_meetings(
+    *conditions: ColumnElement[bool], skip_locked: bool = False
+) -> Select[Meeting]:
+    """Return the query that locks and reloads the meetings that satisfy all `conditions`."""
+    return (
         select(Meeting)
         .where(*conditions)
         .order_by(Meeting.id)
         .with_for_update(skip_locked=skip_locked)
         .execution_options(populate_existing=True)
-    ).all()
+    )

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from health_summit.accounts.models import User
 from health_summit.accounts.service import get_user
@@ -15,13 +15,20 @@ from health_summit.event.service import get_event
 from health_summit.expo.models import Exhibitor
 from health_summit.extensions import db
 from health_summit.meetings import slots
-from health_summit.meetings.locks import lock_meetings, lock_users
+from health_summit.meetings.locks import lock_users, select_locked_meetings
 from health_summit.meetings.models import Meeting
 from health_summit.meetings.notices import MeetingNotice, publish_meeting_change
 from health_summit.meetings.transitions import IS_PENDING, expire_request
 from health_summit.networking.directory import is_listed
 
 MAX_PENDING_REQUEST_COUNT = 5
+
+LOCKED_PAIR_REQUESTS_QUERY = select_locked_meetings(
+    IS_PENDING, Meeting.requester_id.in_(slots.USER_IDS), Meeting.invitee_id.in_(slots.USER_IDS)
+)
+PENDING_COUNT_QUERY = select(func.count()).where(
+    IS_PENDING, Meeting.requester_id == bindparam("user_id"), Meeting.start > bindparam("now")
+)
 
 
 def find_meeting_refusal(requester: User, invitee: User) -> str | None:
@@ -94,8 +101,7 @@ def request_meeting(
 
 def find_pending_request(user_ids: list[UUID]) -> Meeting | None:
     """Return the pending request between `user_ids`. One that has started is expired instead."""
-    is_between_pair = Meeting.requester_id.in_(user_ids) & Meeting.invitee_id.in_(user_ids)
-    for meeting in lock_meetings(IS_PENDING, is_between_pair):
+    for meeting in db.session.scalars(LOCKED_PAIR_REQUESTS_QUERY, {"user_ids": user_ids}).all():
         if meeting.start > get_now():
             return meeting
         expire_request(meeting)
@@ -103,8 +109,5 @@ def find_pending_request(user_ids: list[UUID]) -> Meeting | None:
 
 
 def count_pending_requests(requester: User) -> int:
-    return db.session.execute(
-        select(func.count()).where(
-            IS_PENDING, Meeting.requester_id == requester.id, Meeting.start > get_now()
-        )
-    ).scalar_one()
+    parameters = {"user_id": requester.id, "now": get_now()}
+    return db.session.execute(PENDING_COUNT_QUERY, parameters).scalar_one()

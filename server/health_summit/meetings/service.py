@@ -10,7 +10,7 @@ from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.core.clock import get_now
 from health_summit.extensions import db
 from health_summit.meetings.models import Meeting, MeetingStatus
-from health_summit.meetings.slots import involves_any
+from health_summit.meetings.slots import INVOLVES_USERS
 
 MAX_LISTED_MEETING_COUNT = 300
 
@@ -32,6 +32,7 @@ MEETINGS_QUERY = (
 MET_USER_IDS_QUERY = select(OTHER_USER_ID).where(
     IS_PARTICIPANT, Meeting.status == MeetingStatus.ACCEPTED
 )
+HAS_SHARED_MEETING_QUERY = select(exists().where(IS_PARTICIPANT, INVOLVES_USERS))
 
 
 def list_meetings(user: User) -> list[dict[str, Any]]:
@@ -65,5 +66,5 @@ def list_met_user_ids(user_id: UUID) -> Sequence[UUID]:
 
 
 def has_shared_meeting(first_id: UUID, second_id: UUID) -> bool:
-    query = select(exists().where(involves_any([first_id]), involves_any([second_id])))
-    return bool(db.session.scalar(query))
+    parameters = {"user_id": first_id, "user_ids": [second_id]}
+    return bool(db.session.scalar(HAS_SHARED_MEETING_QUERY, parameters))

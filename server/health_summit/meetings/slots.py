@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, or_, select
+from sqlalchemy import Row, Uuid, bindparam, or_, select
 
 from health_summit.core.clock import get_now
 from health_summit.errors import ConflictError, InvalidInputError
@@ -15,17 +15,19 @@ from health_summit.meetings.models import Meeting, MeetingStatus
 
 SLOT_DURATION = timedelta(minutes=30)
 
+USER_IDS = bindparam("user_ids", type_=Uuid, expanding=True)
+# Holds when one of the bound `user_ids` takes part in the meeting.
+INVOLVES_USERS = or_(Meeting.requester_id.in_(USER_IDS), Meeting.invitee_id.in_(USER_IDS))
+BUSY_INTERVALS_QUERY = select(Meeting.start, Meeting.end).where(
+    INVOLVES_USERS, Meeting.status == MeetingStatus.ACCEPTED
+)
+
 
 @dataclass(frozen=True)
 class Slot:
     day: int
     start: datetime
     end: datetime
-
-
-def involves_any(user_ids: Collection[UUID]) -> ColumnElement[bool]:
-    """Return the SQL condition that one of `user_ids` takes part in a meeting."""
-    return or_(Meeting.requester_id.in_(user_ids), Meeting.invitee_id.in_(user_ids))
 
 
 def list_slots(event: Event) -> list[Slot]:
@@ -69,11 +71,7 @@ def require_free_interval(user_ids: Collection[UUID], start: datetime, end: date
 
 
 def list_busy_intervals(user_ids: Collection[UUID]) -> Sequence[Row[datetime, datetime]]:
-    return db.session.execute(
-        select(Meeting.start, Meeting.end).where(
-            involves_any(user_ids), Meeting.status == MeetingStatus.ACCEPTED
-        )
-    ).all()
+    return db.session.execute(BUSY_INTERVALS_QUERY, {"user_ids": list(user_ids)}).all()
 
 
 def is_free(

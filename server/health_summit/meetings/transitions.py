@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, or_, update
+from sqlalchemy import bindparam, delete, or_, update
 from sqlalchemy.dialects.postgresql import Range
 
 from health_summit.accounts.models import User
@@ -11,12 +11,16 @@ from health_summit.chat.blocks import get_blocked_user_ids
 from health_summit.core.clock import get_now
 from health_summit.errors import ConflictError, ForbiddenError, NotFoundError
 from health_summit.extensions import db
-from health_summit.meetings.locks import lock_meetings, lock_users
+from health_summit.meetings.locks import lock_users, select_locked_meetings
 from health_summit.meetings.models import Meeting, MeetingBooking, MeetingStatus
 from health_summit.meetings.notices import MeetingNotice, publish_meeting_change
-from health_summit.meetings.slots import involves_any, require_free_interval
+from health_summit.meetings.slots import INVOLVES_USERS, require_free_interval
 
 IS_PENDING = Meeting.status == MeetingStatus.PENDING
+LOCKED_MEETING_QUERY = select_locked_meetings(Meeting.id == bindparam("meeting_id"))
+LOCKED_OVERLAPPING_REQUESTS_QUERY = select_locked_meetings(
+    IS_PENDING, INVOLVES_USERS, Meeting.start < bindparam("end"), Meeting.end > bindparam("start")
+)
 
 
 def accept_meeting(user: User, meeting_id: UUID) -> Meeting:
@@ -42,8 +46,8 @@ def book_interval(meeting: Meeting) -> None:
 
 
 def decline_overlapping_requests(meeting: Meeting) -> None:
-    overlaps = (Meeting.start < meeting.end) & (Meeting.end > meeting.start)
-    for request in lock_meetings(IS_PENDING, involves_any(meeting.user_ids), overlaps):
+    parameters = {"user_ids": meeting.user_ids, "start": meeting.start, "end": meeting.end}
+    for request in db.session.scalars(LOCKED_OVERLAPPING_REQUESTS_QUERY, parameters).all():
         is_requester_busy = request.requester_id in meeting.user_ids
         busy_user = request.requester if is_requester_busy else request.invitee
         change_status(request, MeetingStatus.DECLINED, MeetingNotice.SLOT_TAKEN, busy_user)
@@ -80,7 +84,8 @@ def cancel_future_meetings(user: User) -> None:
     """Cancel the pending and accepted future meetings of `user`, who is leaving the event."""
     lock_users([user.id])
     is_open = or_(IS_PENDING, Meeting.status == MeetingStatus.ACCEPTED)
-    for meeting in lock_meetings(is_open, involves_any([user.id]), Meeting.start > get_now()):
+    query = select_locked_meetings(is_open, INVOLVES_USERS, Meeting.start > get_now())
+    for meeting in db.session.scalars(query, {"user_ids": [user.id]}).all():
         change_status(meeting, MeetingStatus.CANCELLED, MeetingNotice.PERSON_LEFT, user)
 
 
@@ -105,8 +110,9 @@ def lock_own_meeting(user: User, meeting_id: UUID) -> Meeting:
     meeting = db.session.get(Meeting, meeting_id)
     if meeting is None or user.id not in meeting.user_ids:
         raise NotFoundError("Meeting")
-    lock_users(meeting.user_ids)
-    return lock_meetings(Meeting.id == meeting_id)[0]
+    # The reference keeps both people in the identity map, where the relationships find them.
+    db.session.info["meeting_users"] = lock_users(meeting.user_ids)
+    return db.session.scalars(LOCKED_MEETING_QUERY, {"meeting_id": meeting_id}).one()
 
 
 def lock_incoming_meeting(user: User, meeting_id: UUID) -> Meeting:

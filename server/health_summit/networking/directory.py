@@ -1,73 +1,84 @@
 """The people who joined networking, cached in each process until a profile changes."""
 
+import json
 from dataclasses import dataclass
-from functools import lru_cache
+from datetime import datetime
 from threading import Lock
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, cast, select
+from sqlalchemy import Text, cast, func, select, true
 
 from health_summit.accounts.models import IS_ACTIVE_USER, User
+from health_summit.core.json_lists import build_json_item
 from health_summit.core.shared_lists import SharedList, get_list_version
 from health_summit.extensions import db
-from health_summit.media.urls import build_media_url
+from health_summit.media.urls import select_media_url
 from health_summit.networking.matching import Matcher, Participant
+from health_summit.networking.schemas import DirectoryEntrySchema
 
-# Ids are read as text: building and formatting UUID objects would dominate the load time.
-DIRECTORY_QUERY = (
-    select(
-        cast(User.id, Text).label("id"),
-        User.name,
-        User.title,
-        User.company,
-        User.photo_id,
-        cast(User.role, Text).label("role"),
-        cast(User.offer_category_ids, ARRAY(Text)).label("offer_ids"),
-        cast(User.seek_category_ids, ARRAY(Text)).label("seek_ids"),
-        User.created_at,
-    )
+LISTED_USERS = (
+    select(User, select_media_url(User.photo_id).label("photo_url"))
     .where(IS_ACTIVE_USER, User.networking_opt_in, User.onboarded_at.is_not(None))
-    .order_by(User.name, User.id)
+    .subquery()
+)
+ENTRY = build_json_item(LISTED_USERS, DirectoryEntrySchema())
+DIRECTORY_QUERY = (
+    select(cast(func.to_json(ENTRY.table_valued()), Text), LISTED_USERS.c.created_at)
+    .select_from(LISTED_USERS.join(ENTRY, true()))
+    .order_by(LISTED_USERS.c.name, LISTED_USERS.c.id)
 )
 
-load_lock = Lock()
+# A person in the JSON form of `DirectoryEntrySchema`.
+Entry = dict[str, Any]
 
 
 @dataclass(frozen=True)
 class Directory:
-    # By user id, in name order, and already in the JSON form of `DirectoryEntrySchema`.
-    entries: dict[str, dict[str, Any]]
+    # By user id, in name order.
+    entries: dict[str, Entry]
     matcher: Matcher
 
 
-def is_listed(user: User) -> bool:
-    """Whether `DIRECTORY_QUERY` selects `user`."""
-    return user.is_active and user.networking_opt_in and user.onboarded_at is not None
+class DirectoryCache:
+    """Reloads the directory after a change, and parses only the entries that differ."""
 
+    def __init__(self) -> None:
+        self.lock = Lock()
+        self.version: UUID | None = None
+        self.directory = Directory({}, Matcher([]))
+        self.people_by_json: dict[str, tuple[Entry, Participant]] = {}
 
-def get_directory() -> Directory:
-    version = get_list_version(SharedList.DIRECTORY)
-    with load_lock:
-        return load_directory(version)
+    def get_directory(self) -> Directory:
+        version = get_list_version(SharedList.DIRECTORY)
+        with self.lock:
+            if version != self.version:
+                self.directory = self.load_directory()
+                self.version = version
+            return self.directory
 
-
-@lru_cache(maxsize=1)
-def load_directory(_version: UUID) -> Directory:
-    """Read the directory. `_version` is only the cache key."""
-    entries = {}
-    candidates = []
-    for row in db.session.execute(DIRECTORY_QUERY):
-        user_id, name, title, company, photo_id, role, offer_ids, seek_ids, created_at = row
-        entries[user_id] = {
-            "id": user_id,
-            "name": name,
-            "title": title,
-            "company": company,
-            "photoUrl": build_media_url(photo_id),
-            "role": role,
-            "offerCategoryIds": offer_ids,
-            "seekCategoryIds": seek_ids,
+    def load_directory(self) -> Directory:
+        self.people_by_json = {
+            entry_json: self.people_by_json.get(entry_json) or parse_person(entry_json, created_at)
+            for entry_json, created_at in db.session.execute(DIRECTORY_QUERY).all()
         }
-        candidates.append(Participant(user_id, role, offer_ids, seek_ids, created_at))
-    return Directory(entries, Matcher(candidates))
+        people = self.people_by_json.values()
+        return Directory(
+            {participant.id: entry for entry, participant in people},
+            Matcher(participant for _entry, participant in people),
+        )
+
+
+directory_cache = DirectoryCache()
+
+
+def parse_person(entry_json: str, created_at: datetime) -> tuple[Entry, Participant]:
+    entry = json.loads(entry_json)
+    return entry, Participant(
+        entry["id"], entry["role"], entry["offerCategoryIds"], entry["seekCategoryIds"], created_at
+    )
+
+
+def is_listed(user: User) -> bool:
+    """Whether `LISTED_USERS` contains `user`."""
+    return user.is_active and user.networking_opt_in and user.onboarded_at is not None

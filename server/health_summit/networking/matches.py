@@ -5,7 +5,7 @@ from typing import Any
 from health_summit.accounts.models import User
 from health_summit.chat.blocks import get_blocked_user_ids
 from health_summit.meetings.service import list_met_user_ids
-from health_summit.networking.directory import get_directory
+from health_summit.networking.directory import directory_cache
 from health_summit.networking.matching import Participant
 from health_summit.networking.schemas import MatchReasonKind
 
@@ -22,7 +22,7 @@ def list_matches(user: User) -> list[dict[str, Any]]:
         created_at=user.created_at,
     )
     excluded_ids = set(map(str, [*get_blocked_user_ids(user.id), *list_met_user_ids(user.id)]))
-    directory = get_directory()
+    directory = directory_cache.get_directory()
     return [
         directory.entries[match.candidate.id]
         | {"score": match.score, "reasons": list_reasons(viewer, match.candidate)}

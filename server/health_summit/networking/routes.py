@@ -7,7 +7,7 @@ from flask_smorest import Blueprint
 from health_summit.accounts.access import get_current_user, get_prefetched_value, prefetch_value
 from health_summit.core.shared_lists import SharedList, build_list_response, select_list_version
 from health_summit.networking import matches, profiles
-from health_summit.networking.directory import get_directory
+from health_summit.networking.directory import directory_cache
 from health_summit.networking.schemas import DirectoryEntrySchema, MatchSchema, PublicProfileSchema
 
 blueprint = Blueprint("networking", __name__)
@@ -19,7 +19,9 @@ blueprint = Blueprint("networking", __name__)
 def list_directory() -> Response:
     """List everyone who has joined networking, by name."""
     return build_list_response(
-        SharedList.DIRECTORY, lambda: list(get_directory().entries.values()), get_prefetched_value()
+        SharedList.DIRECTORY,
+        lambda: list(directory_cache.get_directory().entries.values()),
+        get_prefetched_value(),
     )
 
 

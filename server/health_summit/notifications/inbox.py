@@ -1,12 +1,12 @@
 """A user's inbox: their own notifications, and the broadcasts to their role or to everyone."""
 
-from collections.abc import Mapping, Sequence
-from typing import Any
+from collections.abc import Sequence
 
 from sqlalchemy import Uuid, and_, bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
+from health_summit.core.queries import execute_write
 from health_summit.extensions import db
 from health_summit.notifications.models import Notification, NotificationRead, NotificationSettings
 from health_summit.notifications.schemas import MAX_INBOX_SIZE
@@ -37,26 +37,26 @@ INBOX_QUERY = (
     .order_by(Notification.sent_at.desc(), Notification.row_id.desc())
     .limit(MAX_INBOX_SIZE)
 )
+INSERT_READS = (
+    insert(NotificationRead)
+    .from_select(
+        [NotificationRead.user_id, NotificationRead.notification_row_id],
+        select(READER_ID, Notification.row_id)
+        .where(IS_IN_INBOX, Notification.id.in_(bindparam("ids")))
+        .order_by(Notification.row_id),
+    )
+    .on_conflict_do_nothing()
+)
 
 
-def list_notifications(user: User) -> Sequence[Mapping[Any, Any]]:
+def list_notifications(user: User) -> Sequence[object]:
     parameters = {"reader_id": user.id, "reader_role": user.role}
-    return db.session.execute(INBOX_QUERY, parameters).mappings().all()
+    return db.session.execute(INBOX_QUERY, parameters).all()
 
 
 def mark_notifications_read(user: User, notification_ids: Sequence[str]) -> None:
     """Mark `notification_ids` as read. An id that is not in the inbox of `user` is ignored."""
-    rows = (
-        select(READER_ID, Notification.row_id)
-        .where(IS_IN_INBOX, Notification.id.in_(notification_ids))
-        .order_by(Notification.row_id)
-        .params(reader_id=user.id, reader_role=user.role)
-    )
-    db.session.execute(
-        insert(NotificationRead)
-        .from_select([NotificationRead.user_id, NotificationRead.notification_row_id], rows)
-        .on_conflict_do_nothing()
-    )
+    execute_write(INSERT_READS, reader_id=user.id, reader_role=user.role, ids=notification_ids)
 
 
 def erase_notifications(user: User) -> None:

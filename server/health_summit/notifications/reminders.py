@@ -9,7 +9,7 @@ from health_summit.core.clock import get_now
 from health_summit.event.service import get_event
 from health_summit.extensions import celery, db
 from health_summit.notifications.models import Notification, NotificationKind, NotificationSettings
-from health_summit.notifications.service import deliver_copies
+from health_summit.notifications.service import build_copy_statement, deliver_copies
 from health_summit.notifications.settings import build_enabled_condition
 from health_summit.programme.models import ScheduleItem, Session, SessionSpeaker, SessionStatus
 
@@ -44,7 +44,8 @@ def record_reminder(session: Session) -> None:
         select(SessionSpeaker.user_id).filter_by(session_id=session.id),
     )
     is_enabled = build_enabled_condition(NotificationSettings.reminders)
-    deliver_copies(build_reminder(session), and_(User.id.in_(planned_user_ids), is_enabled))
+    copy_statement = build_copy_statement(and_(User.id.in_(planned_user_ids), is_enabled))
+    deliver_copies(build_reminder(session), copy_statement)
 
 
 def build_reminder(session: Session) -> Notification:

@@ -1,4 +1,4 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from typing import Any
 
 from flask_smorest import Blueprint
@@ -22,7 +22,7 @@ blueprint = Blueprint("notifications", __name__)
 
 @blueprint.get("/me/notifications")
 @blueprint.response(200, NotificationSchema(many=True))
-def list_notifications() -> Sequence[Mapping[Any, Any]]:
+def list_notifications() -> Sequence[object]:
     """List the 200 newest inbox entries, newest first."""
     return inbox.list_notifications(get_current_user())
 

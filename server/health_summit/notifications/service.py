@@ -3,13 +3,13 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, literal, select
+from sqlalchemy import ColumnElement, Executable, bindparam, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.core.clock import get_now
 from health_summit.core.mail import send_mail_after_commit
-from health_summit.extensions import db
+from health_summit.core.queries import execute_write
 from health_summit.notifications.models import Audience, Notification, NotificationKind
 from health_summit.notifications.push import push_after_commit
 from health_summit.notifications.schemas import NotificationSchema
@@ -24,6 +24,28 @@ COPIED_COLUMNS = (
     Notification.actor_id,
     Notification.sent_at,
 )
+
+notification_schema = NotificationSchema()
+
+
+def build_copy_statement(is_recipient: ColumnElement[bool]) -> Executable:
+    """Return the statement that copies a notification to each active user with `is_recipient`."""
+    values = [bindparam(f"new_{column.key}", type_=column.type) for column in COPIED_COLUMNS]
+    rows = (
+        select(User.id, literal(Audience.USER.value), *values)
+        .where(is_recipient, IS_ACTIVE_USER)
+        # Concurrent deliveries of one `id` would deadlock if they inserted in different orders.
+        .order_by(User.id)
+    )
+    return (
+        insert(Notification)
+        .from_select([Notification.user_id, Notification.audience, *COPIED_COLUMNS], rows)
+        .on_conflict_do_nothing()
+        .returning(Notification.user_id)
+    )
+
+
+COPY_TO_USERS = build_copy_statement(User.id.in_(bindparam("user_ids")))
 
 
 def notify_users(
@@ -49,36 +71,26 @@ def notify_users(
         actor_id=actor_id,
         sent_at=get_now(),
     )
-    for user_id in deliver_copies(template, User.id.in_(emails_by_user_id)):
+    for user_id in deliver_copies(template, COPY_TO_USERS, user_ids=list(emails_by_user_id)):
         if send_email and (email := emails_by_user_id[user_id]):
             send_mail_after_commit(email, title, body)
 
 
-def deliver_copies(template: Notification, is_recipient: ColumnElement[bool]) -> Sequence[UUID]:
-    """Copy the unsaved `template` to each active user who matches `is_recipient`.
+def deliver_copies(
+    template: Notification, copy_statement: Executable, **parameters: object
+) -> Sequence[UUID]:
+    """Run `copy_statement`, from `build_copy_statement`, for the unsaved `template`.
 
     Users who already have a notification with its `id` are skipped. Returns the others' ids.
     """
-    values = [literal(getattr(template, column.key), column.type) for column in COPIED_COLUMNS]
-    rows = (
-        select(User.id, literal(Audience.USER.value), *values)
-        .where(is_recipient, IS_ACTIVE_USER)
-        # Concurrent deliveries of one `id` would deadlock if they inserted in different orders.
-        .order_by(User.id)
-    )
-    inserted_user_ids = db.session.scalars(
-        insert(Notification)
-        .from_select([Notification.user_id, Notification.audience, *COPIED_COLUMNS], rows)
-        .on_conflict_do_nothing()
-        .returning(Notification.user_id)
-    )
-    user_ids = [user_id for user_id in inserted_user_ids if user_id]
+    values = {f"new_{column.key}": getattr(template, column.key) for column in COPIED_COLUMNS}
+    user_ids = execute_write(copy_statement, **values, **parameters).scalars().all()
     publish_notification(template, user_ids)
     return user_ids
 
 
 def publish_notification(notification: Notification, user_ids: Sequence[UUID]) -> None:
     """Send `notification` to the sockets and push tokens of `user_ids`, after the commit."""
-    payload = NotificationSchema().dump(notification)
+    payload = notification_schema.dump(notification)
     emit_after_commit("notification:new", payload, *map(get_user_room, user_ids))
     push_after_commit(payload, user_ids)

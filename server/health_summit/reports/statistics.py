@@ -8,16 +8,48 @@ from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import any_, func, or_, select
+from sqlalchemy import Text, any_, bindparam, func, or_, select
 
 from health_summit.event.models import Category, Event
 from health_summit.event.service import get_event
 from health_summit.expo.models import Exhibitor, StandView
 from health_summit.extensions import db
 from health_summit.leads.models import LeadRating
-from health_summit.leads.queries import VISIBLE_LEADS
+from health_summit.leads.queries import IS_OF_EXHIBITOR, VISIBLE_LEADS
 
 UNRATED = "unrated"
+
+LEADS = VISIBLE_LEADS.c
+LOCAL_TIME = func.timezone(bindparam("time_zone", type_=Text), LEADS.captured_at)
+BUCKET_DIMENSIONS = (
+    func.date_trunc("hour", LOCAL_TIME).label("local_hour"),
+    LEADS.rating,
+    LEADS.captured_by_id,
+    LEADS.captured_by_name,
+)
+HAS_NOTE = or_(LEADS.note != "", func.cardinality(LEADS.overflow_notes) > 0)
+# Counts leads per local hour, rating and staff member, in one query so that totals agree.
+BUCKETS_QUERY = (
+    select(
+        *BUCKET_DIMENSIONS,
+        func.count().label("lead_count"),
+        func.count(LEADS.self_shared_at).label("self_shared_count"),
+        func.count().filter(HAS_NOTE).label("with_note_count"),
+    )
+    .where(IS_OF_EXHIBITOR)
+    .group_by(*BUCKET_DIMENSIONS)
+)
+# Counts a lead once in each category that the person offers or seeks.
+CATEGORY_COUNTS_QUERY = (
+    select(Category.name, func.count())
+    .join(VISIBLE_LEADS, Category.id == any_(LEADS.offer_category_ids + LEADS.seek_category_ids))
+    .where(IS_OF_EXHIBITOR)
+    .group_by(Category.name)
+)
+STAND_QUERY = select(
+    Exhibitor.name,
+    select(func.count()).where(StandView.exhibitor_id == Exhibitor.id).scalar_subquery(),
+).where(Exhibitor.id == bindparam("exhibitor_id"))
 
 
 @dataclass(frozen=True)
@@ -56,43 +88,25 @@ class LeadReport:
 
 def build_report(exhibitor_id: UUID) -> LeadReport:
     event = get_event()
-    buckets = list_lead_buckets(exhibitor_id, event.time_zone)
+    parameters = {"exhibitor_id": exhibitor_id, "time_zone": event.time_zone}
+    exhibitor_name, stand_view_count = db.session.execute(STAND_QUERY, parameters).one()
+    category_counts = db.session.execute(CATEGORY_COUNTS_QUERY, parameters).all()
+    buckets = db.session.execute(BUCKETS_QUERY, parameters).all()
     rating_counts = sum_buckets(buckets, lambda bucket: bucket.rating or UNRATED)
     staff_counts = sum_buckets(buckets, attrgetter("captured_by_id", "captured_by_name"))
     unassigned_count = staff_counts.pop((None, None), 0)
-    stand_view_query = select(func.count()).where(StandView.exhibitor_id == exhibitor_id)
     return LeadReport(
-        exhibitor_name=db.session.get_one(Exhibitor, exhibitor_id).name,
+        exhibitor_name=exhibitor_name,
         lead_count=rating_counts.total(),
-        stand_view_count=db.session.scalars(stand_view_query).one(),
+        stand_view_count=stand_view_count,
         self_shared_count=sum(bucket.self_shared_count for bucket in buckets),
         with_note_count=sum(bucket.with_note_count for bucket in buckets),
         days=count_by_day(buckets, event),
         ratings={str(rating): rating_counts[rating] for rating in (*LeadRating, UNRATED)},
-        categories=count_by_category(exhibitor_id),
+        categories=sort_groups(GroupCount(name, count) for name, count in category_counts),
         staff=sort_groups(GroupCount(name, count) for (_id, name), count in staff_counts.items()),
         unassigned_count=unassigned_count,
     )
-
-
-def list_lead_buckets(exhibitor_id: UUID, time_zone: str) -> Sequence[Any]:
-    """Count leads per local hour, rating and staff member, in one query so that totals agree."""
-    leads = VISIBLE_LEADS.c
-    dimensions = (
-        func.date_trunc("hour", func.timezone(time_zone, leads.captured_at)).label("local_hour"),
-        leads.rating,
-        leads.captured_by_id,
-        leads.captured_by_name,
-    )
-    has_note = or_(leads.note != "", func.cardinality(leads.overflow_notes) > 0)
-    query = select(
-        *dimensions,
-        func.count().label("lead_count"),
-        func.count(leads.self_shared_at).label("self_shared_count"),
-        func.count().filter(has_note).label("with_note_count"),
-    )
-    query = query.where(leads.exhibitor_id == exhibitor_id).group_by(*dimensions)
-    return db.session.execute(query).all()
 
 
 def sum_buckets(buckets: Sequence[Any], get_key: Callable[[Any], Any]) -> Counter[Any]:
@@ -121,19 +135,6 @@ def count_by_day(buckets: Sequence[Any], event: Event) -> list[DayCount]:
             )
         )
     return days
-
-
-def count_by_category(exhibitor_id: UUID) -> list[GroupCount]:
-    """Count a lead once in each category that the person offers or seeks."""
-    leads = VISIBLE_LEADS.c
-    category_ids = leads.offer_category_ids + leads.seek_category_ids
-    query = (
-        select(Category.name, func.count())
-        .join(VISIBLE_LEADS, Category.id == any_(category_ids))
-        .where(leads.exhibitor_id == exhibitor_id)
-        .group_by(Category.name)
-    )
-    return sort_groups(GroupCount(name, count) for name, count in db.session.execute(query))
 
 
 def sort_groups(groups: Iterable[GroupCount]) -> list[GroupCount]:

@@ -292,6 +292,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_exhibitor_id"), "users", ["exhibitor_id"], unique=False)
     op.create_index(op.f("ix_users_photo_id"), "users", ["photo_id"], unique=False)
+    op.create_index(op.f("ix_users_push_token"), "users", ["push_token"], unique=False)
     op.create_table(
         "access_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -425,6 +426,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
         sa.UniqueConstraint("exhibitor_id", "user_id", name=op.f("uq_leads_exhibitor_id_user_id")),
     )
+    op.create_index(op.f("ix_leads_captured_by_id"), "leads", ["captured_by_id"], unique=False)
     op.create_index(op.f("ix_leads_user_id"), "leads", ["user_id"], unique=False)
     op.create_table(
         "meetings",
@@ -1001,6 +1003,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meetings_invitee_id"), table_name="meetings")
     op.drop_table("meetings")
     op.drop_index(op.f("ix_leads_user_id"), table_name="leads")
+    op.drop_index(op.f("ix_leads_captured_by_id"), table_name="leads")
     op.drop_table("leads")
     op.drop_table("imported_speakers")
     op.drop_index(op.f("ix_conversations_second_user_id"), table_name="conversations")
@@ -1011,6 +1014,7 @@ def downgrade() -> None:
     op.drop_table("badge_exports")
     op.drop_index(op.f("ix_access_tokens_user_id"), table_name="access_tokens")
     op.drop_table("access_tokens")
+    op.drop_index(op.f("ix_users_push_token"), table_name="users")
     op.drop_index(op.f("ix_users_photo_id"), table_name="users")
     op.drop_index(op.f("ix_users_exhibitor_id"), table_name="users")
     op.drop_table("users")

@@ -110,8 +110,6 @@ def report_lost_seats(changes: Iterable[SessionChange], moves: SeatMoves) -> Non
 def write_programme(
     changes: Sequence[SessionChange], resolver: SpeakerResolver, moves: SeatMoves
 ) -> None:
-    # The identity map is weak: without this reference, each edit would reload the event.
-    _event = get_event()
     resolver.write_users()
     moves.stage_intervals()
     for change in changes:
