@@ -34,6 +34,18 @@ test('expo guide while loading', async ({ openPhone }) => {
   await phone.captureScreen('expo-list-loading');
 });
 
+test('expo guide after a failure', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee, {
+    beforeLoad: newPhone => newPhone.failRequests('/exhibitors'),
+  });
+  await phone.openTab('Expo');
+  await phone.getText('That didn’t load').waitFor();
+  await phone.captureScreen('expo-list-error');
+  await phone.openScreen('HallMap');
+  await phone.getText('That didn’t load').waitFor();
+  await phone.captureScreen('expo-map-error');
+});
+
 test('hall map without location', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.attendee, {
     device: { deniedPermissions: ['location'] },

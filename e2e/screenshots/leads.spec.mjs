@@ -89,6 +89,12 @@ test('list and detail with long text', async ({ openPhone, server }) => {
   await phone.pressButton(/Maximiliana/);
   await phone.pressButton('Add a tag');
   await phone.captureScreen('leads-detail-long');
+
+  const leads = await phone.account.call('GET /leads');
+  const { id } = leads.find(lead => lead.userId === person.user.id);
+  await phone.account.call(`DELETE /leads/${id}`);
+  await phone.getText('This lead was deleted').scrollIntoViewIfNeeded();
+  await phone.captureScreen('leads-detail-deleted');
 });
 
 test('offline queue', async ({ openPhone }) => {

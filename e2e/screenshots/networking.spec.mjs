@@ -40,6 +40,9 @@ test('matches without an opt-in', async ({ openPhone }) => {
   await phone.openTab('Networking');
   await phone.getText('Pick categories to get suggestions').waitFor();
   await phone.captureScreen('networking-matches-join');
+  await openScreenFor(phone, 'Profile', 'Henrik Berg');
+  await phone.getText('Edit my profile').waitFor();
+  await phone.captureScreen('networking-profile-join');
 });
 
 test('matches while loading and after a failure', async ({ openPhone }) => {
@@ -120,4 +123,23 @@ test('my meetings', async ({ openPhone }) => {
   await emptyPhone.openScreen('MyMeetings');
   await emptyPhone.getText('No meetings yet').waitFor();
   await emptyPhone.captureScreen('networking-meetings-empty');
+});
+
+test('profile, request and meetings without data', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee, {
+    async beforeLoad(newPhone) {
+      await newPhone.stallRequests('/people/**');
+      await newPhone.failRequests('/meetings');
+    },
+  });
+  await openScreenFor(phone, 'Profile', 'Jonas Weber');
+  await phone.captureScreen('networking-profile-loading');
+  await openScreenFor(phone, 'MeetingRequest', 'Jonas Weber');
+  await phone.captureScreen('networking-request-loading');
+  await phone.openScreen('MyMeetings');
+  await phone.getText('That didn’t load').waitFor();
+  await phone.captureScreen('networking-meetings-error');
+  await phone.setOnline(false);
+  await openScreenFor(phone, 'Profile', 'Henrik Berg');
+  await phone.captureScreen('networking-profile-offline');
 });

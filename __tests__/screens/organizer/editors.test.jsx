@@ -130,6 +130,17 @@ test('moving a category saves the whole order', async () => {
   ]);
 });
 
+test('closing the category sheet asks before dropping a typed name', async () => {
+  await openAsOrganizer('OrganizerCategories');
+  await pressButton('Add a category');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Sleep');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sleep');
+});
+
 test('a failed badge export can be retried', async () => {
   const { listBodies } = await openAsOrganizer(
     'OrganizerParticipant',

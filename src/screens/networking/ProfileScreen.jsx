@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -75,6 +76,7 @@ export function ProfileScreen({ navigation, route }) {
 /** Says why Message or Request meeting is disabled. */
 function Refusals({ profile }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { messageRefusal, meetingRefusal } = profile;
   const isOutsideNetworking =
     messageRefusal === 'recipient_not_networking' &&
@@ -85,7 +87,11 @@ function Refusals({ profile }) {
         .filter(Boolean)
         .map(code => getErrorMessage({ code }))
         .join(' ');
-  return message ? <Notice message={message} /> : null;
+  const action = messageRefusal === 'sender_not_networking' && {
+    label: t('networking.profile.edit'),
+    onPress: () => navigation.navigate('EditProfile'),
+  };
+  return message ? <Notice message={message} action={action} /> : null;
 }
 
 function ProfileSkeleton() {

@@ -55,9 +55,11 @@ function DirectoryResults({ people, filters, onClearFilters, onRefresh }) {
       ListHeaderComponent={
         <Column gap="md">
           {!isFiltered && <JoinNetworkingCard />}
-          <AppText variant="overline">
-            {t('networking.directory.count', { count: results.length })}
-          </AppText>
+          {results.length > 0 && (
+            <AppText variant="overline">
+              {t('networking.directory.count', { count: results.length })}
+            </AppText>
+          )}
         </Column>
       }
       ListEmptyComponent={

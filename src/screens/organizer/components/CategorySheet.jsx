@@ -7,6 +7,7 @@ import {
   useDeleteCategory,
   useSaveCategory,
 } from '../../../hooks/useCategoryEditing';
+import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { getRequestLimit } from '../../../services/apiLimits';
 import { getErrorMessage } from '../../../utils/errorMessages';
 
@@ -17,6 +18,8 @@ export function CategorySheet({ category, onClose }) {
   const saveCategory = useSaveCategory(category.id);
   const deleteCategory = useDeleteCategory();
   const form = useForm({ defaultValues: { name: category.name } });
+  const { isDirty } = form.formState;
+  const confirmDiscard = useConfirmDiscard();
 
   const saveName = form.handleSubmit(({ name }) =>
     saveCategory.mutate(name, {
@@ -25,6 +28,12 @@ export function CategorySheet({ category, onClose }) {
         form.setError('name', { message: getErrorMessage(error) }),
     }),
   );
+
+  async function closeSheet() {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -43,7 +52,7 @@ export function CategorySheet({ category, onClose }) {
       title={t(
         `organizer.categories.${category.id ? 'editTitle' : 'newTitle'}`,
       )}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <FormTextField
         control={form.control}
