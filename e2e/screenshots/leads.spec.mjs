@@ -44,6 +44,7 @@ test('scanner', async ({ openPhone, server }) => {
     .getField('Note')
     .fill('Runs 4 clinics. Wants a pilot quote for 200 patients by June.');
   await phone.captureScreen('leads-scanner-sheet');
+  await phone.captureWithLargeText('leads-scanner-sheet');
 
   await phone.pressButton('Save and scan next');
   await phone.scanCode(UNKNOWN_CODE);
@@ -69,6 +70,7 @@ test('list and detail', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.exhibitor);
   await openLeads(phone);
   await phone.captureScreen('leads-list');
+  await phone.captureWithLargeText('leads-list');
 
   await phone.pressButton(/Dr Priya Nair/);
   await phone.captureScreen('leads-detail');
@@ -129,6 +131,7 @@ test('reports', async ({ openPhone }) => {
   await phone.openScreen('Reports');
   await phone.getText('By hour').waitFor();
   await phone.captureScreen('leads-reports');
+  await phone.captureWithLargeText('leads-reports');
 
   await phone.stallRequests('/reports/exports');
   await phone.pressButton('PDF report');

@@ -16,6 +16,7 @@ test('matches and directory', async ({ openPhone }) => {
   await phone.openTab('Networking');
   await phone.getText('Jonas Weber').waitFor();
   await phone.captureScreen('networking-matches');
+  await phone.captureWithLargeText('networking-matches');
 
   await phone.getByRole('tab', 'Directory').click();
   await phone.getText(/^\d+ people$/).waitFor();
@@ -98,6 +99,7 @@ test('meeting request', async ({ openPhone }) => {
   await openScreenFor(phone, 'MeetingRequest', 'Jonas Weber');
   await phone.getByRole('radio', /^13:00/).click();
   await phone.captureScreen('networking-request');
+  await phone.captureWithLargeText('networking-request');
 
   await phone
     .getByRole('radio', /overlaps/)

@@ -36,6 +36,7 @@ test('overview, event details and categories', async ({ openPhone }) => {
   const phone = await openOrganizerScreen(openPhone, 'Organizer');
   await phone.getText(/\d sessions/).waitFor();
   await phone.captureScreen('organizer-overview');
+  await phone.captureWithLargeText('organizer-overview');
 
   await phone.pressButton('Event details');
   await phone.captureScreen('organizer-event');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../support/fakeApi';
-import { advanceTime, openScreen, renderApp } from '../../support/renderApp';
+import { openScreen, pressButton, renderApp } from '../../support/renderApp';
 import { createSample, SAMPLE_EVENT } from '../../support/samples';
 
 const EXHIBITOR = createSample('Exhibitor', {
@@ -19,11 +19,6 @@ async function openExpoScreen(name, { responses, ...options } = {}) {
   const listRequests = operation =>
     app.requests.filter(request => request.operation === operation);
   return { ...app, listRequests };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 /** Returns adapters at the venue, whose location permission becomes `answer` when requested. */
@@ -85,6 +80,20 @@ test('staff send only the field that they changed', async () => {
   expect(listRequests('PATCH /me/stand')[0].body).toEqual({
     products: ['Kit', 'Panel'],
   });
+});
+
+test('the stand cannot be saved while its logo uploads', async () => {
+  await openExpoScreen('EditStand', {
+    user: { exhibitorId: EXHIBITOR.id },
+    adapters: {
+      photoPicker: { pickPhoto: async () => ({ name: 'logo.png', size: 1 }) },
+    },
+    responses: { 'POST /media': () => new Promise(() => {}) },
+  });
+
+  await pressButton(/photo/);
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 test('a product that the server refuses is named by its number', async () => {

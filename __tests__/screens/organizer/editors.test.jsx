@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../support/fakeApi';
-import { advanceTime, openScreen, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  openScreen,
+  pressButton,
+  renderApp,
+} from '../../support/renderApp';
 import { createSample, SAMPLE_ID } from '../../support/samples';
 
 async function openAsOrganizer(routeName, params, responses) {
@@ -12,11 +17,6 @@ async function openAsOrganizer(routeName, params, responses) {
       .filter(request => request.operation === operation)
       .map(request => request.body);
   return { ...app, listBodies };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 test('an attendee waits while no event exists', async () => {

@@ -9,6 +9,7 @@ import {
   Header,
 } from '../../../components';
 import { useFeedback } from '../../../contexts/FeedbackContext';
+import { useIsUploadingPhoto } from '../../../hooks/useAccount';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { getRequestLimit } from '../../../services/apiLimits';
 import {
@@ -40,7 +41,8 @@ export function ExhibitorForm({ title, exhibitor, mutation, isOrganizer }) {
   const form = useForm({ defaultValues: getExhibitorFormValues(exhibitor) });
   const { control } = form;
   const { isDirty, defaultValues } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const isUploadingLogo = useIsUploadingPhoto();
+  const allowLeaving = useDiscardGuard(isDirty || isUploadingLogo);
   const name = useWatch({ control, name: 'name' });
   const maxProductCount = getLimit('products');
 
@@ -69,6 +71,7 @@ export function ExhibitorForm({ title, exhibitor, mutation, isOrganizer }) {
     <EditorScreen
       header={<Header title={title} />}
       form={form}
+      isSaveDisabled={isUploadingLogo}
       onSave={saveValues}
     >
       <FormPhotoField

@@ -6,8 +6,17 @@ import { useFeedback } from '../../../contexts/FeedbackContext';
 import { spacing } from '../../../theme';
 import { showFieldErrors } from '../../../utils/forms';
 
-/** A screen for the fields of `form`. Its button validates them and awaits `onSave(values)`. */
-export function EditorScreen({ form, saveLabel, onSave, ...screenProps }) {
+/**
+ * A screen for the fields of `form`. Its button validates them and awaits `onSave(values)`,
+ * unless `isSaveDisabled`.
+ */
+export function EditorScreen({
+  form,
+  saveLabel,
+  isSaveDisabled,
+  onSave,
+  ...screenProps
+}) {
   const { t } = useTranslation();
   const { showError } = useFeedback();
 
@@ -30,6 +39,7 @@ export function EditorScreen({ form, saveLabel, onSave, ...screenProps }) {
       footer={
         <Button
           label={saveLabel ?? t('common.save')}
+          disabled={isSaveDisabled}
           isBusy={form.formState.isSubmitting}
           onPress={form.handleSubmit(saveValues, reportInvalid)}
         />
