@@ -51,7 +51,8 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "OPENAPI_VERSION": "3.1.0",
         "SQLALCHEMY_DATABASE_URI": database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_size": int(environment.get("DATABASE_POOL_SIZE", "10")),
+            # A running job holds two connections.
+            "pool_size": read_integer(environment, "DATABASE_POOL_SIZE", default=10, minimum=2),
             "max_overflow": 0,
             "hide_parameters": True,
             "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10},
@@ -59,7 +60,7 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "JWT_SECRET_KEY": Key.load(environment["SECRET_KEY"], "HS256"),
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(days=365),
         "MAIL_SERVER": environment.get("MAIL_SERVER"),
-        "MAIL_PORT": int(environment.get("MAIL_PORT", "587")),
+        "MAIL_PORT": read_integer(environment, "MAIL_PORT", default=587, minimum=1),
         "MAIL_USE_TLS": mail_security == "starttls",
         "MAIL_USE_SSL": mail_security == "tls",
         "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
@@ -76,6 +77,13 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
         **build_rate_limit_config(redis_url),
         **build_passkey_config(environment),
     }
+
+
+def read_integer(environment: Mapping[str, str], name: str, *, default: int, minimum: int) -> int:
+    text = environment.get(name) or str(default)
+    if not text.isdecimal() or int(text) < minimum:
+        raise ConfigurationError(f"{name}={text!r} is not an integer of at least {minimum}.")
+    return int(text)
 
 
 def build_rate_limit_config(redis_url: str | None) -> dict[str, Any]:

@@ -20,3 +20,12 @@ def test_production_refuses_a_missing_variable(name):
 def test_production_refuses_a_short_secret_key():
     with pytest.raises(ConfigurationError, match="SECRET_KEY"):
         load_production_config(ENVIRONMENT | {"SECRET_KEY": "short"})
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("MAIL_PORT", "smtp"), ("MAIL_SECURITY", "ssl"), ("DATABASE_POOL_SIZE", "1")],
+)
+def test_invalid_value_is_refused_by_name(name, value):
+    with pytest.raises(ConfigurationError, match=name):
+        load_production_config(ENVIRONMENT | {name: value})
