@@ -1,57 +1,23 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { createErrorResponse } from '../../support/fakeApi';
-import { advanceTime, openScreen, renderApp } from '../../support/renderApp';
-import { createSample, SAMPLE_ID } from '../../support/samples';
+import {
+  pressTopButton,
+  renderStaffScreen,
+  SAMPLE_LEAD,
+  typeNote,
+} from '../../support/leadScreens';
+import { advanceTime, openScreen } from '../../support/renderApp';
 
 const CODE = 'K7M4QX9TRD';
-const lead = createSample('Lead', {
-  name: 'Priya Nair',
-  note: '',
-  overflowNotes: [],
-});
-
-async function renderStaffScreen(
-  routeName,
-  { responses, params, ...options } = {},
-) {
-  const app = await renderApp({
-    user: { role: 'exhibitor', exhibitorId: SAMPLE_ID },
-    responses: {
-      'GET /leads': [],
-      'POST /leads/scans': { lead, isNew: true },
-      ...responses,
-    },
-    ...options,
-  });
-  await openScreen(routeName, params);
-  const listBodies = operation =>
-    app.requests
-      .filter(request => request.operation === operation)
-      .map(({ body }) => body);
-  return {
-    ...app,
-    listScans: () => listBodies('POST /leads/scans'),
-    listEdits: () => listBodies('PATCH /leads/{lead_id}'),
-  };
-}
 
 async function scanCode(text = CODE) {
   for (let frame = 0; frame < 3; frame += 1) {
     fireEvent(screen.getByTestId('scanner'), 'scan', text);
   }
   await advanceTime();
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime();
-}
-
-function typeNote(text) {
-  fireEvent.changeText(screen.getByLabelText('Note'), text);
 }
 
 function createDeferredResponse() {
@@ -72,7 +38,7 @@ test('a code reported on every frame is queued once', async () => {
 test('a badge that is still in view does not reopen the sheet', async () => {
   await renderStaffScreen('LeadScanner');
   await scanCode();
-  await pressButton('Save and scan next');
+  await pressTopButton('Save and scan next');
 
   await scanCode();
 
@@ -107,7 +73,7 @@ test('closing the sheet saves the typed note', async () => {
   await scanCode();
   typeNote('Quote');
 
-  await pressButton('Close');
+  await pressTopButton('Close');
 
   expect(listEdits()).toMatchObject([{ baseNote: '', note: 'Quote' }]);
 });
@@ -149,7 +115,7 @@ test('a note over the limit keeps the sheet open', async () => {
   await scanCode();
   typeNote('x'.repeat(2001));
 
-  await pressButton('Close');
+  await pressTopButton('Close');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('x'.repeat(2001));
 });
@@ -161,9 +127,9 @@ test('a note typed before the lead arrives does not replace its note', async () 
   await scanCode();
   typeNote('Mine');
 
-  response.resolve({ lead: { ...lead, note: 'Theirs' }, isNew: false });
+  response.resolve({ lead: { ...SAMPLE_LEAD, note: 'Theirs' }, isNew: false });
   await advanceTime();
-  await pressButton('Save and scan next');
+  await pressTopButton('Save and scan next');
 
   expect(listEdits()).toMatchObject([{ baseNote: '', note: 'Mine' }]);
 });
@@ -174,7 +140,7 @@ test('a list response that predates a scan does not drop the lead', async () => 
     responses: { 'GET /leads': response.respond },
   });
   await scanCode();
-  await pressButton('Save lead');
+  await pressTopButton('Save lead');
 
   response.resolve([]);
   await advanceTime();
@@ -221,7 +187,7 @@ test('without camera permission a typed code is captured', async () => {
   });
 
   fireEvent.changeText(screen.getByLabelText('Badge code'), 'k7m4q x9trd');
-  await pressButton('Add lead');
+  await pressTopButton('Add lead');
 
   expect(screen.getByText('The camera is turned off')).toBeOnTheScreen();
   expect(listScans()).toMatchObject([{ code: CODE, source: 'manual' }]);
@@ -235,49 +201,16 @@ test('the camera resumes after returning from another screen', async () => {
   await openScreen('Reports');
   expect(isCameraActive()).toBe(false);
 
-  await pressButton('Back');
+  await pressTopButton('Back');
 
   expect(isCameraActive()).toBe(true);
 });
 
-describe('lead detail', () => {
-  const options = {
-    params: { leadId: lead.id },
-    responses: { 'GET /leads': [lead] },
-  };
+test('the back button returns from typing a code to the camera', async () => {
+  const { adapters } = await renderStaffScreen('LeadScanner');
+  await pressTopButton('Type the code');
 
-  test('a typed note stays when a colleague deletes the lead', async () => {
-    const { socket } = await renderStaffScreen('LeadDetail', options);
-    typeNote('Quote');
+  act(adapters.backButton.emitPress);
 
-    act(() => socket.emit('lead:deleted', { id: lead.id }));
-    await advanceTime();
-
-    expect(screen.getByText('This lead was deleted')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Quote');
-  });
-
-  test('the e-mail address opens the mail app as the only recipient', async () => {
-    Linking.openURL.mockResolvedValue();
-    await renderStaffScreen('LeadDetail', {
-      ...options,
-      responses: { 'GET /leads': [{ ...lead, email: 'a?cc=b@example.org' }] },
-    });
-
-    await pressButton(/example\.org/);
-
-    expect(Linking.openURL).toHaveBeenCalledWith(
-      'mailto:a%3Fcc%3Db@example.org',
-    );
-  });
-
-  test('a deleted lead leaves the list', async () => {
-    await renderStaffScreen('Leads', options);
-    await pressButton(/Priya Nair/);
-
-    await pressButton('Delete lead');
-    await pressButton('Delete lead');
-
-    expect(screen.getByText('Scan your first badge')).toBeOnTheScreen();
-  });
+  expect(screen.getByTestId('scanner')).toBeOnTheScreen();
 });

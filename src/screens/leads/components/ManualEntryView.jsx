@@ -8,6 +8,7 @@ import {
   ScrollScreen,
 } from '../../../components';
 import { useAdapters } from '../../../contexts/AdaptersContext';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { tones } from '../../../theme';
 import { BadgeCodeForm } from './BadgeCodeForm';
 
@@ -15,6 +16,8 @@ import { BadgeCodeForm } from './BadgeCodeForm';
 export function ManualEntryView({ reason, onSubmit, onOpenCamera }) {
   const { t } = useTranslation();
   const { permissions } = useAdapters();
+  const isChosen = reason === 'chosen';
+  useBackButton(isChosen, onOpenCamera);
   const explanation = {
     denied: {
       title: t('leads.scanner.deniedTitle'),
@@ -38,7 +41,12 @@ export function ManualEntryView({ reason, onSubmit, onOpenCamera }) {
 
   return (
     <ScrollScreen
-      header={<Header title={t('leads.scanner.title')} />}
+      header={
+        <Header
+          title={t('leads.scanner.title')}
+          onBack={isChosen ? onOpenCamera : undefined}
+        />
+      }
       offlineMessage={t('leads.scanner.offline')}
     >
       {explanation && (
@@ -50,12 +58,12 @@ export function ManualEntryView({ reason, onSubmit, onOpenCamera }) {
       )}
       <Card>
         <BadgeCodeForm
-          autoFocus={!explanation}
+          autoFocus={isChosen}
           submitLabel={t('leads.scanner.addLead')}
           onSubmit={onSubmit}
         />
       </Card>
-      {!explanation && (
+      {isChosen && (
         <Button
           variant="text"
           icon="camera-outline"
