@@ -33,7 +33,10 @@ CONTACT_HOLDERS_QUERY = (
     .where(Lead.user_id == bindparam("user_id"))
     .order_by(Lead.captured_at, Lead.id)
 )
-BOUND_KEY: dict[str, Any] = {"exhibitor_id": bindparam("exhibitor_id"), "user_id": bindparam("user_id")}
+BOUND_KEY: dict[str, Any] = {
+    "exhibitor_id": bindparam("exhibitor_id"),
+    "user_id": bindparam("user_id"),
+}
 LOCKED_LEAD_QUERY = select(Lead).filter_by(**BOUND_KEY).with_for_update()
 INSERT_WITHDRAWAL = insert(ContactWithdrawal).on_conflict_do_nothing()
 DELETE_WITHDRAWAL = delete(ContactWithdrawal).filter_by(**BOUND_KEY)

@@ -92,6 +92,15 @@ def test_opting_out_takes_effect_at_once(viewer, candidate, path):
     assert "Candidate" not in list_names(viewer, path)
 
 
+@pytest.mark.parametrize("path", ["/directory", "/matches"])
+def test_a_profile_change_replaces_the_cached_entry(viewer, candidate, path):
+    viewer.get(path)
+
+    candidate.patch("/me", json={"name": "Renamed"})
+
+    assert set(list_names(viewer, path)) - {"Viewer"} == {"Renamed"}
+
+
 def test_a_pending_request_keeps_the_match(viewer, candidate):
     viewer.request_meeting(candidate)
 
