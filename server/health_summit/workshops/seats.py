@@ -4,38 +4,43 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import and_, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from health_summit.core.queries import execute_write
-from health_summit.errors import ConflictError
+from health_summit.errors import ConflictError, NotFoundError
 from health_summit.extensions import db
 from health_summit.programme.models import Session
-from health_summit.programme.service import add_schedule_item
+from health_summit.programme.service import INSERT_STAR
 from health_summit.workshops.models import Reservation, ReservationStatus, WaitlistEntry
 
 SEATS_LOCK_KEY = 1
 IS_CONFIRMED = Reservation.status == ReservationStatus.CONFIRMED
+IS_USER_SEAT = and_(Reservation.user_id == bindparam("user_id"), IS_CONFIRMED)
+OVERLAPS_SESSION = Reservation.during.overlaps(func.tstzrange(Session.start, Session.end))
 
 LOCK_QUERY = select(func.pg_advisory_xact_lock(SEATS_LOCK_KEY))
-USER_SEATS_QUERY = select(Reservation).where(
-    Reservation.user_id == bindparam("user_id"), IS_CONFIRMED
-)
+USER_SEATS_QUERY = select(Reservation).where(IS_USER_SEAT)
 SEAT_QUERY = USER_SEATS_QUERY.where(Reservation.session_id == bindparam("session_id"))
-OVERLAPPING_SEAT_QUERY = USER_SEATS_QUERY.where(
-    Reservation.during.overlaps(bindparam("during"))
-).limit(1)
+SESSION_AND_SEAT_QUERY = (
+    select(Session, Reservation)
+    .outerjoin_from(Session, Reservation, and_(IS_USER_SEAT, OVERLAPS_SESSION))
+    .where(Session.id == bindparam("session_id"))
+    .limit(1)
+)
 RESERVED_SESSION_IDS_QUERY = USER_SEATS_QUERY.with_only_columns(Reservation.session_id)
+DELETE_WAITLIST_ENTRY = delete(WaitlistEntry).filter_by(
+    user_id=bindparam("user_id"), session_id=bindparam("session_id")
+)
+# One statement, because every round trip prolongs the lock.
 TAKE_SEAT = (
     update(Session)
     .where(Session.id == bindparam("session_id"), Session.reserved_count < Session.capacity)
     .values(reserved_count=Session.reserved_count + 1)
+    .add_cte(DELETE_WAITLIST_ENTRY.cte(), INSERT_STAR.cte())
     .returning(Session.reserved_count)
-)
-DELETE_WAITLIST_ENTRY = delete(WaitlistEntry).filter_by(
-    user_id=bindparam("user_id"), session_id=bindparam("session_id")
 )
 
 
@@ -68,9 +73,13 @@ def find_reservation(user_id: UUID, session_id: UUID) -> Reservation | None:
     return db.session.scalar(SEAT_QUERY, {"user_id": user_id, "session_id": session_id})
 
 
-def find_overlapping_reservation(user_id: UUID, session: Session) -> Reservation | None:
-    parameters = {"user_id": user_id, "during": get_interval(session)}
-    return db.session.scalar(OVERLAPPING_SEAT_QUERY, parameters)
+def get_session_and_seat(user_id: UUID, session_id: UUID) -> tuple[Session, Reservation | None]:
+    """Return the session, and the user's seat in it or else in a workshop that overlaps it."""
+    parameters = {"user_id": user_id, "session_id": session_id}
+    row = db.session.execute(SESSION_AND_SEAT_QUERY, parameters).first()
+    if row is None:
+        raise NotFoundError("Session")
+    return row[0], row[1]
 
 
 def list_reservations(session_id: UUID) -> Sequence[Reservation]:
@@ -87,20 +96,15 @@ def list_reserved_session_ids(user_id: UUID) -> Sequence[UUID]:
     return db.session.scalars(RESERVED_SESSION_IDS_QUERY, {"user_id": user_id}).all()
 
 
-def remove_waitlist_entry(user_id: UUID, session_id: UUID) -> None:
-    execute_write(DELETE_WAITLIST_ENTRY, user_id=user_id, session_id=session_id)
-
-
 def allocate_seat(user_id: UUID, session: Session) -> Reservation:
     """Give `user_id` a seat in `session`, star it, and remove them from its waitlist."""
-    reserved_count = execute_write(TAKE_SEAT, session_id=session.id).scalar()
+    reserved_count = execute_write(TAKE_SEAT, user_id=user_id, session_id=session.id).scalar()
     if reserved_count is None:
         raise WorkshopFullError
     set_committed_value(session, "reserved_count", reserved_count)
     reservation = Reservation(user_id=user_id, session=session, during=get_interval(session))
     db.session.add(reservation)
-    remove_waitlist_entry(user_id, session.id)
-    add_schedule_item(user_id, session.id)
+    db.session.flush()
     return reservation
 
 

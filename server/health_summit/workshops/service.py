@@ -41,20 +41,21 @@ def list_seat_counts() -> Sequence[Row[UUID, int]]:
 
 def reserve_seat(user: User, session_id: UUID) -> Reservation:
     """Return the confirmed reservation of `user` in `session_id`, creating it if necessary."""
-    session = get_or_raise(Session, session_id)
+    session, held_seat = seats.get_session_and_seat(user.id, session_id)
     # A full workshop is refused without the lock, so a rush for its seats forms no queue.
     if seats.has_free_seat(session):
         seats.lock_seats()
-    if reservation := seats.find_reservation(user.id, session_id):
-        return reservation
+        session, held_seat = seats.get_session_and_seat(user.id, session_id)
+    if held_seat and held_seat.session_id == session_id:
+        return held_seat
     require_open_workshop(session)
     if not seats.has_free_seat(session):
         raise seats.WorkshopFullError
-    if overlapping := seats.find_overlapping_reservation(user.id, session):
+    if held_seat:
         raise ConflictError(
             "workshop_overlap",
-            f"The user holds a seat in the overlapping session {overlapping.session_id}.",
-            details={"title": overlapping.session.title},
+            f"The user holds a seat in the overlapping session {held_seat.session_id}.",
+            details={"title": held_seat.session.title},
         )
     return seats.allocate_seat(user.id, session)
 
@@ -102,7 +103,7 @@ def join_waitlist(user: User, session_id: UUID) -> None:
 
 def leave_waitlist(user: User, session_id: UUID) -> None:
     seats.lock_seats()
-    seats.remove_waitlist_entry(user.id, session_id)
+    execute_write(seats.DELETE_WAITLIST_ENTRY, user_id=user.id, session_id=session_id)
     waitlist.emit_position_change(session_id)
 
 

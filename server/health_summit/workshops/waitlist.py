@@ -26,7 +26,7 @@ POSITIONS_QUERY = (
 WAITING_USER_IDS_QUERY = select(WaitlistEntry.user_id).filter_by(session_id=bindparam("session_id"))
 HAS_OVERLAPPING_SEAT = exists().where(
     Reservation.user_id == WaitlistEntry.user_id,
-    Reservation.during.overlaps(func.tstzrange(Session.start, Session.end)),
+    seats.OVERLAPS_SESSION,
     seats.IS_CONFIRMED,
 )
 NEXT_PROMOTION_QUERY = (
