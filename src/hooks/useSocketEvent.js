@@ -1,6 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useSocket } from '../contexts/SocketContext';
+
+const MAX_SYNC_JITTER_MS = 10000;
 
 /** Calls `handler` with the payload of each `eventName` while the component is mounted. */
 export function useSocketEvent(eventName, handler) {
@@ -16,5 +18,11 @@ export function useSocketEvent(eventName, handler) {
 /** Calls `handler` whenever events may have been missed: on each connect, and on the server's request. */
 export function useCatchUp(handler) {
   useSocketEvent('connect', handler);
-  useSocketEvent('sync:required', handler);
+  // Every phone receives this at once, so each waits for a random time.
+  const timer = useRef();
+  useSocketEvent('sync:required', () => {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(handler, Math.random() * MAX_SYNC_JITTER_MS);
+  });
+  useEffect(() => () => clearTimeout(timer.current), []);
 }

@@ -10,6 +10,7 @@ from health_summit.accounts.signals import user_deleting
 from health_summit.accounts.tokens import revoke_user_access
 from health_summit.core.clock import get_now
 from health_summit.core.hashing import compute_keyed_hash
+from health_summit.core.mail import discard_queued_mail
 from health_summit.extensions import db
 from health_summit.media.models import Media
 from health_summit.notifications.inbox import erase_notifications
@@ -37,6 +38,7 @@ def delete_account(user: User) -> None:
         db.session.execute(delete(model).filter_by(user_id=user.id))
     if user.email:
         record_deleted_email(user.email)
+        discard_queued_mail(user.email)
     erase_profile(user)
     # Cascades to the share graphics.
     db.session.execute(delete(Media).filter_by(owner_id=user.id))

@@ -5,9 +5,10 @@ from smtplib import SMTP, SMTP_SSL, SMTPException, SMTPRecipientsRefused
 
 from flask import current_app
 from flask_mail import Connection, Message
+from sqlalchemy import JSON, cast, delete
 
-from health_summit.core.jobs import TransientJobError, enqueue_after_commit
-from health_summit.extensions import celery
+from health_summit.core.jobs import Job, TransientJobError, enqueue_after_commit
+from health_summit.extensions import celery, db
 
 SMTP_TIMEOUT_SECONDS = 15
 
@@ -34,6 +35,13 @@ class VerifiedConnection(Connection):
 def send_mail_after_commit(recipient: str, subject: str, body: str) -> None:
     """Queue a plain-text mail. Line breaks in `subject` become spaces."""
     enqueue_after_commit(deliver_mail, recipient, " ".join(subject.split()), body)
+
+
+def discard_queued_mail(recipient: str) -> None:
+    first_argument = cast(Job.arguments_json, JSON)[0].as_string()
+    db.session.execute(
+        delete(Job).where(Job.task_name == deliver_mail.name, first_argument == recipient)
+    )
 
 
 @celery.task

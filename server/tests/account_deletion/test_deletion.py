@@ -1,9 +1,13 @@
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
 from health_summit.accounts.models import DeletedEmail, RetiredBadgeCode, Role, User
 from health_summit.core.hashing import compute_keyed_hash
+from health_summit.core.jobs import Job, job_publisher
+from health_summit.core.mail import send_mail_after_commit
+from health_summit.core.transaction import open_transaction
 from health_summit.extensions import db
 from health_summit.media.models import Media
 from health_summit.notifications.models import Notification, NotificationSettings
@@ -123,3 +127,16 @@ def test_one_of_two_concurrently_deleted_organizers_remains(organizer_client):
 
     assert sorted(response.status_code for response in responses) == [204, 409]
     assert count_rows(User, role=Role.ORGANIZER) == 1
+
+
+def test_only_the_users_queued_mail_is_discarded(client, user, monkeypatch):
+    monkeypatch.setattr(job_publisher, "publish_job", lambda _job_id: None)
+    with open_transaction():
+        for recipient in (user.email, "other@example.org"):
+            send_mail_after_commit(recipient, "Subject", "Body")
+
+    client.delete("/me")
+
+    assert db.session.scalars(select(Job.arguments_json)).all() == [
+        '["other@example.org", "Subject", "Body"]'
+    ]
