@@ -56,6 +56,7 @@ export function ParticipantsScreen({ navigation }) {
           }
         />
       }
+      offlineMessage={t('common.offline')}
       toolbar={
         <>
           <ParticipantSearchField
