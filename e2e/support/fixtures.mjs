@@ -6,6 +6,7 @@ import { Phone } from './Phone.mjs';
 export { LOGINS } from './logins.mjs';
 export { expect };
 
+const APP_START_TIMEOUT_MS = 60000;
 const IGNORED_CONSOLE_MESSAGES = [
   // Chromium logs every error status and every dropped connection.
   /^Failed to load resource/,
@@ -82,6 +83,12 @@ export const test = baseTest.extend({
       recordConsoleProblems(phone.page, problems);
       await beforeLoad?.(phone);
       await phone.page.goto(`${origin}/app.html?apiUrl=${server.url}`);
+      // Otherwise the app's start would count toward the first action's timeout.
+      await phone.page.waitForFunction(
+        () => window.preview?.navigationRef.isReady(),
+        null,
+        { timeout: APP_START_TIMEOUT_MS },
+      );
       return phone;
     });
 

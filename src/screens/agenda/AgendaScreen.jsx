@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   DaySwitcher,
-  EmptyState,
   IconButton,
   QueryView,
   Screen,
@@ -19,7 +18,7 @@ import { filterSessions, getInitialDay, NO_FILTERS } from '../../utils/agenda';
 import { AgendaFilters } from './components/AgendaFilters';
 import { AgendaList } from './components/AgendaList';
 import { AgendaSkeleton } from './components/AgendaSkeleton';
-import { EmptySchedule } from './components/EmptySchedule';
+import { EmptyAgenda } from './components/EmptyAgenda';
 
 /** Selects today when the open tab is pressed again. Returns the number of such presses. */
 function useTabReselection(navigation) {
@@ -127,29 +126,5 @@ export function AgendaScreen({ navigation, route }) {
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function EmptyAgenda({ day, isMineOnly, isFiltered, onClear }) {
-  const { t } = useTranslation();
-  if (isFiltered) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={t('agenda.empty.filteredTitle')}
-        body={t('agenda.empty.filteredBody')}
-        action={{ label: t('agenda.empty.clearFilters'), onPress: onClear }}
-      />
-    );
-  }
-  if (isMineOnly) {
-    return <EmptySchedule day={day} onBrowse={onClear} />;
-  }
-  return (
-    <EmptyState
-      icon="calendar-outline"
-      title={t('agenda.empty.programmeTitle')}
-      body={t('agenda.empty.programmeBody')}
-    />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -20,11 +20,14 @@ import { StarButton } from './StarButton';
 
 // A longer title is set smaller, so that the fixed header leaves room for the content.
 const MAX_LARGE_TITLE_LENGTH = 48;
+// Past this share of the window, as with large text on a small phone, the summary scrolls.
+const MAX_SUMMARY_HEIGHT_RATIO = 0.3;
 
 export function SessionHero({ session, isLive, isStarred, onToggleStar }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const eventTime = useEventTime();
   const { role } = useCurrentUser();
   return (
@@ -52,42 +55,53 @@ export function SessionHero({ session, isLive, isStarred, onToggleStar }) {
           />
         </Row>
       </Row>
-      <Row wraps gap="xs">
-        <Tag label={t(`agenda.types.${session.type}`)} tone={tones.onAccent} />
-        {Boolean(session.track) && (
-          <Tag label={session.track} tone={tones.onAccent} />
-        )}
-        <SessionStatusTags session={session} isLive={isLive} />
-      </Row>
-      <AppText
-        role="heading"
-        variant={
-          session.title.length > MAX_LARGE_TITLE_LENGTH ? 'header' : 'title'
-        }
-        color={colors.onAccent}
-        maxFontSizeMultiplier={1.2}
+      <ScrollView
+        bounces={false}
+        persistentScrollbar
+        style={{ maxHeight: height * MAX_SUMMARY_HEIGHT_RATIO }}
+        contentContainerStyle={styles.summary}
       >
-        {session.title}
-      </AppText>
-      <Row wraps gap="md">
-        <IconLabel
-          icon="time-outline"
-          label={eventTime.formatInterval(session)}
-          variant="secondaryStrong"
+        <Row wraps gap="xs">
+          <Tag
+            label={t(`agenda.types.${session.type}`)}
+            tone={tones.onAccent}
+          />
+          {Boolean(session.track) && (
+            <Tag label={session.track} tone={tones.onAccent} />
+          )}
+          <SessionStatusTags session={session} isLive={isLive} />
+        </Row>
+        <AppText
+          role="heading"
+          variant={
+            session.title.length > MAX_LARGE_TITLE_LENGTH ? 'header' : 'title'
+          }
           color={colors.onAccent}
-        />
-        <IconLabel
-          icon="location-outline"
-          label={session.room}
-          variant="secondaryStrong"
-          color={colors.onAccent}
-        />
-      </Row>
+          maxFontSizeMultiplier={1.2}
+        >
+          {session.title}
+        </AppText>
+        <Row wraps gap="md">
+          <IconLabel
+            icon="time-outline"
+            label={eventTime.formatInterval(session)}
+            variant="secondaryStrong"
+            color={colors.onAccent}
+          />
+          <IconLabel
+            icon="location-outline"
+            label={session.room}
+            variant="secondaryStrong"
+            color={colors.onAccent}
+          />
+        </Row>
+      </ScrollView>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   hero: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  summary: { gap: spacing.sm },
   actions: { marginHorizontal: -spacing.gutter, marginTop: spacing.xs },
 });

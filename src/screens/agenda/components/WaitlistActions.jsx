@@ -28,7 +28,7 @@ export function WaitlistActions({ session }) {
   }
   return (
     <>
-      <Row isSpread>
+      <Row isSpread wraps gap="xs">
         <AppText variant="control">
           {t('agenda.seats.waitlistPosition', { position })}
         </AppText>
