@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Column, Divider } from './Layout';
+import { Column, Divider, Row } from './Layout';
 import { Touchable } from './Touchable';
 
 /** Rows in one card, with dividers between them and an optional `title` above. */
@@ -50,19 +50,20 @@ export function ListRow({
         <IconTile icon={icon} tone={isDestructive ? tones.danger : tone} />
       )}
       <Column fills>
-        <AppText
-          variant="cardTitle"
-          color={isDestructive && tones.danger.color}
-        >
-          {label}
-        </AppText>
+        <Row isSpread wraps style={styles.heading}>
+          <AppText
+            variant="cardTitle"
+            color={isDestructive && tones.danger.color}
+          >
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <AppText variant="secondary">{value}</AppText>
+          )}
+        </Row>
         {Boolean(hint) && <AppText variant="secondary">{hint}</AppText>}
       </Column>
-      {value !== undefined && (
-        <AppText variant="secondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+
       {trailing}
       {onPress && !isDestructive && <Icon name="chevron-forward" size={18} />}
     </Container>
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 11,
   },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  heading: { rowGap: 0 },
 });

@@ -8,7 +8,9 @@ import { Card } from './Card';
 export function StatTile({ label, value }) {
   return (
     <Card accessible style={styles.tile}>
-      <AppText variant="overline">{label}</AppText>
+      <AppText variant="overline" maxFontSizeMultiplier={1.1}>
+        {label}
+      </AppText>
       <AppText variant="heading">{value}</AppText>
     </Card>
   );
