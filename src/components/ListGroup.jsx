@@ -30,7 +30,10 @@ export function ListGroup({ title, children }) {
   );
 }
 
-/** A settings-style row. `leading` replaces the icon tile; `trailing` precedes the chevron. */
+/**
+ * A settings-style row. `leading` replaces the icon tile, and `trailing` precedes the chevron.
+ * The text `value` and the element `tag` wrap below the label when space is short.
+ */
 export function ListRow({
   icon,
   tone,
@@ -38,6 +41,7 @@ export function ListRow({
   label,
   hint,
   value,
+  tag,
   trailing,
   isDestructive,
   onPress,
@@ -60,10 +64,10 @@ export function ListRow({
           {value !== undefined && (
             <AppText variant="secondary">{value}</AppText>
           )}
+          {tag}
         </Row>
         {Boolean(hint) && <AppText variant="secondary">{hint}</AppText>}
       </Column>
-
       {trailing}
       {onPress && !isDestructive && <Icon name="chevron-forward" size={18} />}
     </Container>

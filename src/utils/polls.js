@@ -1,7 +1,7 @@
 const STATUS_ORDER = ['open', 'draft', 'closed'];
 
 /** Applies `changes` to `poll`, except results that are missing or older than its own. */
-function mergePoll(poll, changes) {
+export function mergePoll(poll, changes) {
   const hasNewerResults =
     changes.results &&
     changes.results.voteCount >= (poll.results?.voteCount ?? 0);

@@ -57,7 +57,7 @@ export function OverviewScreen({ navigation }) {
       )}
       <ListGroup title={t('organizer.overview.duringEvent')}>
         {renderRow('Moderation', 'shield-checkmark-outline', {
-          trailing: counts?.openReportCount > 0 && (
+          tag: counts?.openReportCount > 0 && (
             <Tag
               tone={tones.danger}
               label={formatCount('openReportCount', 'toReview')}
