@@ -9,8 +9,8 @@ import { moveIntoFileDirectory } from './files';
 // Every type is allowed, because file providers disagree on the MIME type of CSV.
 async function pickDocument() {
   try {
-    const [document] = await pick();
-    return document;
+    const [pickedFile] = await pick();
+    return pickedFile;
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return null;
@@ -22,14 +22,14 @@ async function pickDocument() {
 export const filePicker = {
   /** Returns a file for `uploadFile`, or null if the user cancelled. */
   async pickFile() {
-    const document = await pickDocument();
-    if (!document) {
+    const pickedFile = await pickDocument();
+    if (!pickedFile) {
       return null;
     }
-    const name = document.name ?? 'file';
-    // Access to the picked uri is temporary, and an import uploads the file twice.
+    const name = pickedFile.name ?? 'file';
+    // Access to the picked uri is temporary, so the upload reads a local copy.
     const [copy] = await keepLocalCopy({
-      files: [{ uri: document.uri, fileName: name }],
+      files: [{ uri: pickedFile.uri, fileName: name }],
       destination: 'cachesDirectory',
     });
     if (copy.status === 'error') {
@@ -39,8 +39,8 @@ export const filePicker = {
       uri: await moveIntoFileDirectory(copy.localUri, name),
       name,
       // Android refuses a multipart file without a type.
-      type: document.type ?? 'application/octet-stream',
-      size: document.size,
+      type: pickedFile.type ?? 'application/octet-stream',
+      size: pickedFile.size,
     };
   },
 };
