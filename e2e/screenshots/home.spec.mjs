@@ -1,4 +1,5 @@
 import { LOGINS, test } from '../support/fixtures.mjs';
+import { testScreenStates } from '../support/screenStates.mjs';
 
 const MOMENTS = [
   { name: 'now', time: ['10:42', 1], text: 'Happening now' },
@@ -24,3 +25,7 @@ for (const role of ['exhibitor', 'organizer']) {
     await phone.captureScreen(`home-${role}`);
   });
 }
+
+testScreenStates(LOGINS.attendee, [
+  { name: 'home', tab: 'Home', path: '/sessions' },
+]);

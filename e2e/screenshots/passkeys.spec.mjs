@@ -1,4 +1,5 @@
 import { LOGINS, test } from '../support/fixtures.mjs';
+import { testScreenStates } from '../support/screenStates.mjs';
 
 test('passkeys', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.attendee);
@@ -25,23 +26,6 @@ test('passkeys', async ({ openPhone }) => {
   await phone.captureScreen('passkeys-sign-in-error');
 });
 
-test('passkeys, loading', async ({ openPhone }) => {
-  const phone = await openPhone(LOGINS.attendee, {
-    beforeLoad: newPhone => newPhone.stallRequests('/me/passkeys'),
-  });
-  await phone.openScreen('Passkeys');
-  await phone.captureScreen('passkeys-list-loading');
-});
-
-test('passkeys, error and offline', async ({ openPhone }) => {
-  const phone = await openPhone(LOGINS.attendee, {
-    beforeLoad: newPhone => newPhone.failRequests('/me/passkeys'),
-  });
-  await phone.openScreen('Passkeys');
-  await phone.getText('That didn’t load').waitFor();
-  await phone.captureScreen('passkeys-list-error');
-
-  await phone.setOnline(false);
-  await phone.getButton('Retry').last().click();
-  await phone.captureScreen('passkeys-list-offline');
-});
+testScreenStates(LOGINS.attendee, [
+  { name: 'passkeys-list', route: 'Passkeys', path: '/me/passkeys' },
+]);

@@ -22,6 +22,7 @@ export class Phone {
     this.server = server;
     /** `{user, token, call}`, if the phone was opened signed in. */
     this.account = account;
+    this.stalledRoutes = [];
   }
 
   /** Finds a visible control. Screens below the top of the stack are ignored. */
@@ -165,12 +166,20 @@ export class Phone {
 
   /** Leaves requests to `path` (a glob) unanswered, for a loading state. */
   stallRequests(path) {
-    return this.page.route(this.server.url + path, () => {});
+    return this.page.route(this.server.url + path, route => {
+      this.stalledRoutes.push(route);
+    });
   }
 
-  /** Drops requests to `path` (a glob), for an error state. */
-  failRequests(path) {
-    return this.page.route(this.server.url + path, route => route.abort());
+  /** Drops requests to `path` (a glob) and every stalled request, for an error state. */
+  async failRequests(path) {
+    await this.page.route(this.server.url + path, route => route.abort());
+    await Promise.all(this.stalledRoutes.splice(0).map(route => route.abort()));
+  }
+
+  /** Ends `stallRequests` and `failRequests` for later requests. */
+  restoreRequests() {
+    return this.page.unrouteAll();
   }
 
   /** Captures `name`-large-text with every text and input at 150%, as with the phone's text size. */
