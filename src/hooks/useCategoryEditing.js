@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import * as organizerApi from '../services/organizerApi';
 import { INLINE_ERRORS } from '../services/queryClient';
+import { useClientId } from './useClientId';
 import { categoriesQuery } from './useEvent';
 
 const { queryKey } = categoriesQuery;
@@ -17,11 +18,12 @@ function useCategoryMutation(mutationFn, options) {
 
 /** Renames the category `categoryId`, or creates one without it. */
 export function useSaveCategory(categoryId) {
+  const id = useClientId();
   return useCategoryMutation(
     name =>
       categoryId
         ? organizerApi.renameCategory(categoryId, name)
-        : organizerApi.createCategory(name),
+        : organizerApi.createCategory({ id, name }),
     INLINE_ERRORS,
   );
 }

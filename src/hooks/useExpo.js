@@ -51,12 +51,12 @@ export function useUpdateOwnStand() {
   return useExhibitorMutation(expoApi.updateOwnStand);
 }
 
-/** Returns the mutation that changes `exhibitorId`, or that creates an exhibitor without one. */
-export function useSaveExhibitor(exhibitorId) {
+/** Returns the mutation that changes the exhibitor `exhibitorId`, or that creates it if `isNew`. */
+export function useSaveExhibitor(exhibitorId, isNew) {
   return useExhibitorMutation(changes =>
-    exhibitorId
-      ? expoApi.updateExhibitor(exhibitorId, changes)
-      : expoApi.createExhibitor(changes),
+    isNew
+      ? expoApi.createExhibitor({ id: exhibitorId, ...changes })
+      : expoApi.updateExhibitor(exhibitorId, changes),
   );
 }
 

@@ -60,13 +60,13 @@ function useProgrammeMutation(mutationFn, options) {
   });
 }
 
-/** Updates the session `sessionId`, or creates one without it. */
-export function useSaveSession(sessionId) {
+/** Updates the session `sessionId`, or creates it if `isNew`. */
+export function useSaveSession(sessionId, isNew) {
   return useProgrammeMutation(
     values =>
-      sessionId
-        ? organizerApi.updateSession(sessionId, values)
-        : organizerApi.createSession(values),
+      isNew
+        ? organizerApi.createSession({ id: sessionId, ...values })
+        : organizerApi.updateSession(sessionId, values),
     INLINE_ERRORS,
   );
 }

@@ -8,6 +8,7 @@ import {
 
 import * as participantsApi from '../services/participantsApi';
 import { INLINE_ERRORS } from '../services/queryClient';
+import { useClientId } from './useClientId';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DELAY_MS = 250;
@@ -58,11 +59,12 @@ function useParticipantMutation(mutationFn, options) {
 
 /** Updates the participant `userId`, or registers a new one without it. */
 export function useSaveParticipant(userId) {
+  const id = useClientId();
   return useParticipantMutation(
     values =>
       userId
         ? participantsApi.updateParticipant(userId, values)
-        : participantsApi.createParticipant(values),
+        : participantsApi.createParticipant({ id, ...values }),
     INLINE_ERRORS,
   );
 }

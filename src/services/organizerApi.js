@@ -15,9 +15,12 @@ export function saveEvent(body) {
   return callApi('PUT /organizer/event', { body });
 }
 
-/** @returns {Promise<Schemas['Category']>} */
-export function createCategory(name) {
-  return callApi('POST /organizer/categories', { body: { name } });
+/**
+ * @param {Schemas['CategoryCreation']} body
+ * @returns {Promise<Schemas['Category']>}
+ */
+export function createCategory(body) {
+  return callApi('POST /organizer/categories', { body });
 }
 
 /** @returns {Promise<Schemas['Category']>} */

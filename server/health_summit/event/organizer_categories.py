@@ -24,8 +24,11 @@ def lock_categories() -> Sequence[Category]:
     return list_categories()
 
 
-def create_category(name: str) -> Category:
+def create_category(category_id: UUID, name: str) -> Category:
+    """Append the category `category_id`, or rename it if an earlier request created it."""
     categories = lock_categories()
+    if any(category.id == category_id for category in categories):
+        return rename_category(category_id, name)
     if len(categories) >= MAX_CATEGORY_COUNT:
         raise ConflictError(
             "too_many_categories",
@@ -33,7 +36,8 @@ def create_category(name: str) -> Category:
             details={"maxCount": MAX_CATEGORY_COUNT},
         )
     require_unused_name(name, categories)
-    category = Category(name=name, order=categories[-1].order + 1 if categories else 0)
+    order = categories[-1].order + 1 if categories else 0
+    category = Category(id=category_id, name=name, order=order)
     db.session.add(category)
     db.session.flush()
     return category

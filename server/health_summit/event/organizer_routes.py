@@ -7,6 +7,7 @@ from flask_smorest import Blueprint
 from health_summit.event import organizer_categories, organizer_details
 from health_summit.event.models import Category, Event
 from health_summit.event.organizer_schemas import (
+    CategoryCreationSchema,
     CategoryNameSchema,
     CategoryOrderSchema,
     EventUpdateSchema,
@@ -26,11 +27,11 @@ def save_event(values: dict[str, Any]) -> Event:
 
 
 @blueprint.post("/organizer/categories")
-@blueprint.arguments(CategoryNameSchema)
+@blueprint.arguments(CategoryCreationSchema)
 @blueprint.response(201, CategorySchema)
-def create_category(body: dict[str, str]) -> Category:
-    """Append a category."""
-    return organizer_categories.create_category(body["name"])
+def create_category(body: dict[str, Any]) -> Category:
+    """Append a category. Idempotent for one `id`."""
+    return organizer_categories.create_category(body["id"], body["name"])
 
 
 @blueprint.patch("/organizer/categories/<uuid:category_id>")

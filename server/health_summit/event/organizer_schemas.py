@@ -4,6 +4,7 @@ from zoneinfo import available_timezones
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
+from health_summit.core.idempotency import ClientId
 from health_summit.core.schemas import EmailAddress, Flag, RequestSchema, Text
 
 MAX_CATEGORY_COUNT = 100
@@ -52,6 +53,10 @@ class EventUpdateSchema(RequestSchema):
 
 class CategoryNameSchema(RequestSchema):
     name = Text(min_length=1, max_length=40, required=True)
+
+
+class CategoryCreationSchema(CategoryNameSchema):
+    id = ClientId()
 
 
 class CategoryOrderSchema(RequestSchema):

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 
 from health_summit.accounts.models import User
+from health_summit.core.idempotency import lock_client_id
 from health_summit.core.shared_lists import SharedList, invalidate_list
 from health_summit.errors import ConflictError, InvalidInputError, NotFoundError
 from health_summit.event.service import require_categories
@@ -20,10 +21,21 @@ from health_summit.media.service import delete_media, get_uploaded_media_id
 
 
 def create_exhibitor(editor: User, attributes: Mapping[str, Any]) -> Exhibitor:
-    exhibitor = Exhibitor(name=attributes["name"])
-    db.session.add(exhibitor)
-    db.session.flush()
-    return update_exhibitor(editor, exhibitor.id, attributes)
+    """Create the exhibitor with the `id` in `attributes`, or replace its values if it exists."""
+    values = {
+        "logo_url": None,
+        "description": "",
+        "stand": "",
+        "category_ids": [],
+        "products": [],
+        "staff_ids": [],
+        **attributes,
+    }
+    exhibitor_id = values.pop("id")
+    if not lock_client_id(Exhibitor, exhibitor_id):
+        db.session.add(Exhibitor(id=exhibitor_id, name=values["name"]))
+        db.session.flush()
+    return update_exhibitor(editor, exhibitor_id, values)
 
 
 def update_own_stand(editor: User, changes: Mapping[str, Any]) -> Exhibitor:

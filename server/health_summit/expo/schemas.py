@@ -1,6 +1,7 @@
 from marshmallow import fields, validate
 
 from health_summit.accounts.schemas import MAX_COMPANY_LENGTH, PersonSchema
+from health_summit.core.idempotency import ClientId
 from health_summit.core.schemas import RequestSchema, ResponseSchema, Text
 from health_summit.event.schemas import CategoryIds
 
@@ -35,6 +36,7 @@ class ExhibitorUpdateSchema(StandUpdateSchema):
 
 
 class ExhibitorCreationSchema(ExhibitorUpdateSchema):
+    id = ClientId()
     name = Text(min_length=1, max_length=MAX_COMPANY_LENGTH, required=True)
 
 

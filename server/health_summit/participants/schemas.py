@@ -7,6 +7,7 @@ from health_summit.accounts.schemas import (
     MAX_TITLE_LENGTH,
     PersonSchema,
 )
+from health_summit.core.idempotency import ClientId
 from health_summit.core.schemas import EmailAddress, RequestSchema, ResponseSchema, Text
 
 MAX_SEARCH_LENGTH = 100
@@ -44,4 +45,5 @@ class ParticipantUpdateSchema(RequestSchema):
 class ParticipantCreationSchema(ParticipantUpdateSchema):
     """A participant without `email` has a badge, but cannot sign in."""
 
+    id = ClientId()
     name = Text(min_length=1, max_length=MAX_NAME_LENGTH, required=True)

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from typing import Any
+from uuid import uuid4
 
 from psycopg.errors import UniqueViolation
 from sqlalchemy import delete, select, update
@@ -9,10 +10,11 @@ from sqlalchemy.exc import IntegrityError
 
 from health_summit.accounts.badge_codes import generate_badge_code
 from health_summit.accounts.models import IS_ACTIVE_USER, DeletedEmail, RetiredBadgeCode, Role, User
-from health_summit.accounts.service import invalidate_profile_lists
+from health_summit.accounts.service import get_user, invalidate_profile_lists
 from health_summit.accounts.tokens import revoke_user_access
 from health_summit.core.clock import get_now
 from health_summit.core.hashing import compute_keyed_hash
+from health_summit.core.idempotency import lock_client_id
 from health_summit.errors import ConflictError
 from health_summit.extensions import db
 from health_summit.meetings.transitions import cancel_future_meetings
@@ -37,11 +39,16 @@ def require_other_organizer(user: User) -> None:
 
 
 def create_participant(values: Mapping[str, Any]) -> User:
-    """Register a participant from `values`, as loaded by `ParticipantCreationSchema`."""
-    user = User(name=values["name"])
-    db.session.add(user)
-    db.session.flush()
-    return update_participant(user, values)
+    """Register a participant from `values`, as loaded by `ParticipantCreationSchema`.
+
+    If a participant has the `id` in `values`, their registration is replaced instead.
+    """
+    changes = {"email": None, "title": "", "company": "", "role": Role.ATTENDEE, **values}
+    user_id = changes.pop("id", None) or uuid4()
+    if not lock_client_id(User, user_id):
+        db.session.add(User(id=user_id, name=values["name"]))
+        db.session.flush()
+    return update_participant(get_user(user_id), changes)
 
 
 def update_participant(user: User, changes: Mapping[str, Any]) -> User:
@@ -65,8 +72,10 @@ def change_role(user: User, role: Role) -> None:
     user.role = role
 
 
-def change_email(user: User, email: str) -> None:
+def change_email(user: User, email: str | None) -> None:
     """Give `user` the address `email`, and revoke whatever the previous address obtained."""
+    if email is None:
+        require_other_organizer(user)
     if user.email:
         # Otherwise the next import of the same list would register the person a second time.
         db.session.merge(DeletedEmail(email_hash=compute_keyed_hash(user.email)))
@@ -80,7 +89,8 @@ def change_email(user: User, email: str) -> None:
             "Another participant has this e-mail address.",
             fields={"email": ["Already registered."]},
         ) from None
-    db.session.execute(delete(DeletedEmail).filter_by(email_hash=compute_keyed_hash(email)))
+    if email:
+        db.session.execute(delete(DeletedEmail).filter_by(email_hash=compute_keyed_hash(email)))
     delete_user_passkeys(user)
     revoke_user_access(user)
 

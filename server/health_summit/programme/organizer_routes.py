@@ -20,8 +20,12 @@ blueprint = Blueprint("organizer_programme", __name__)
 @blueprint.arguments(SessionCreationSchema)
 @blueprint.response(201, SessionSchema)
 def create_session(values: dict[str, Any]) -> Session:
-    """Add a session to the programme."""
-    return organizer_service.create_session(values)
+    """Add a session to the programme. Idempotent for one `id`."""
+    session_id = values.pop("id")
+    is_confirmed = values.pop("release_overlapping_seats", False)
+    return organizer_service.create_session(
+        session_id, values, release_overlapping_seats=is_confirmed
+    )
 
 
 @blueprint.patch("/organizer/sessions/<uuid:session_id>")

@@ -1,6 +1,7 @@
 from marshmallow import fields, validate
 
 from health_summit.accounts.schemas import PersonSchema
+from health_summit.core.idempotency import ClientId
 from health_summit.core.schemas import Flag, Instant, RequestSchema, ResponseSchema, Text
 from health_summit.programme.models import SessionStatus, SessionType
 
@@ -31,8 +32,9 @@ class SessionUpdateSchema(RequestSchema):
 
 class SessionCreationSchema(SessionUpdateSchema):
     class Meta:
-        exclude = ("status", "release_overlapping_seats")
+        exclude = ("status",)
 
+    id = ClientId()
     title = Text(min_length=1, max_length=MAX_TITLE_LENGTH, required=True)
     type = fields.Enum(SessionType, by_value=True, required=True)
     start = Instant(required=True)

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select
 
 from health_summit.accounts.models import Role, User
+from health_summit.core.idempotency import lock_client_id
 from health_summit.core.queries import get_or_raise
 from health_summit.core.shared_lists import SharedList, invalidate_list
 from health_summit.errors import ConflictError
@@ -29,6 +30,7 @@ USAGE_COLUMNS = (
     Rating.session_id,
     Poll.session_id,
 )
+DEFAULT_VALUES = {"description": "", "room": "", "track": "", "speaker_ids": ()}
 
 
 @dataclass(frozen=True)
@@ -37,8 +39,17 @@ class Roster:
     waiting: Sequence[User]
 
 
-def create_session(values: Mapping[str, Any]) -> Session:
-    session = editing.create_session(values)
+def create_session(
+    session_id: UUID, values: Mapping[str, Any], *, release_overlapping_seats: bool
+) -> Session:
+    """Create the session `session_id`, or replace its values if an earlier request created it."""
+    if lock_client_id(Session, session_id):
+        return update_session(
+            session_id,
+            {**DEFAULT_VALUES, **values},
+            release_overlapping_seats=release_overlapping_seats,
+        )
+    session = editing.create_session({"id": session_id, **values})
     assign_speaker_role(session.speakers)
     return session
 

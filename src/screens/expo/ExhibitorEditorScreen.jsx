@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useClientId } from '../../hooks/useClientId';
 import { useSaveExhibitor } from '../../hooks/useExpo';
 import { ExhibitorForm } from './components/ExhibitorForm';
 import { ExhibitorQueryView } from './components/ExhibitorQueryView';
@@ -7,14 +8,17 @@ import { ExhibitorQueryView } from './components/ExhibitorQueryView';
 /** Edits `params.exhibitorId`, or adds an exhibitor without it. */
 export function ExhibitorEditorScreen({ route }) {
   const { t } = useTranslation();
-  const exhibitorId = route.params?.exhibitorId;
-  const save = useSaveExhibitor(exhibitorId);
-  const title = t(exhibitorId ? 'expo.organizer.edit' : 'expo.organizer.add');
+  const clientId = useClientId();
+  const exhibitorId = route.params?.exhibitorId ?? clientId;
+  const isNew = exhibitorId === clientId;
+  const save = useSaveExhibitor(exhibitorId, isNew);
+  const title = t(isNew ? 'expo.organizer.add' : 'expo.organizer.edit');
 
   function renderForm(exhibitor) {
     return (
       <ExhibitorForm
         title={title}
+        exhibitorId={exhibitorId}
         exhibitor={exhibitor}
         mutation={save}
         isOrganizer
@@ -22,11 +26,11 @@ export function ExhibitorEditorScreen({ route }) {
     );
   }
 
-  return exhibitorId ? (
+  return isNew ? (
+    renderForm()
+  ) : (
     <ExhibitorQueryView exhibitorId={exhibitorId} title={title}>
       {renderForm}
     </ExhibitorQueryView>
-  ) : (
-    renderForm()
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header, Notice } from '../../components';
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { useClientId } from '../../hooks/useClientId';
 import { useConfirmedSave } from '../../hooks/useConfirmedSave';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEvent } from '../../hooks/useEvent';
@@ -49,12 +50,14 @@ function SessionEditor({ header, session, day }) {
   const { showToast } = useFeedback();
   const event = useEvent();
   const sessions = useSessions().data ?? [];
+  const clientId = useClientId();
+  const sessionId = session?.id ?? clientId;
   const form = useForm({
     defaultValues: getSessionValues(event, session, day),
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const deleteSession = useDeleteSession();
-  const saveSession = useConfirmedSave(useSaveSession(session?.id), {
+  const saveSession = useConfirmedSave(useSaveSession(sessionId, !session), {
     conflictCode: 'seats_would_overlap',
     flagName: 'releaseOverlappingSeats',
     buildDialog: ({ names }) => ({
@@ -83,7 +86,7 @@ function SessionEditor({ header, session, day }) {
       return;
     }
     // The form's clash notices may be scrolled out of view.
-    if (findSessionClashes(sessions, { ...body, id: session?.id }).length > 0) {
+    if (findSessionClashes(sessions, { ...body, id: sessionId }).length > 0) {
       leaveWithToast(t('organizer.session.savedWithClash'), 'warning');
     } else {
       leaveWithToast(t('organizer.session.saved'));
@@ -105,7 +108,7 @@ function SessionEditor({ header, session, day }) {
         />
       )}
       {session?.type === 'workshop' && <RosterRow session={session} />}
-      <SessionFields form={form} sessionId={session?.id} />
+      <SessionFields form={form} sessionId={sessionId} />
       {session && <SessionActions session={session} onDelete={removeSession} />}
     </EditorScreen>
   );

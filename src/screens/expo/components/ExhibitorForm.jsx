@@ -32,9 +32,15 @@ function findInvalidProductNumber({ fields = {} }) {
 
 /**
  * The screen that edits `exhibitor`, or a new one, and sends the changed fields to `mutation`.
- * `isOrganizer` adds the name, the stand number, the team and deletion.
+ * `isOrganizer` adds the name, the stand number, the team of `exhibitorId` and deletion.
  */
-export function ExhibitorForm({ title, exhibitor, mutation, isOrganizer }) {
+export function ExhibitorForm({
+  title,
+  exhibitorId,
+  exhibitor,
+  mutation,
+  isOrganizer,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
@@ -110,7 +116,7 @@ export function ExhibitorForm({ title, exhibitor, mutation, isOrganizer }) {
         maxCount={getLimit('categoryIds')}
       />
       {isOrganizer && (
-        <StaffField control={control} exhibitorId={exhibitor?.id} />
+        <StaffField control={control} exhibitorId={exhibitorId} />
       )}
       {isOrganizer && exhibitor && (
         <DeleteExhibitorButton exhibitor={exhibitor} onDeleted={closeForm} />
