@@ -163,6 +163,35 @@ test('a corrected operation is sent with its original time and note', async () =
   });
 });
 
+test('a stored draft is queued once after a restart', async () => {
+  const draft = { target: createTarget('THIRD'), changes: { note: 'Typed' } };
+  await queue.storeDraft({ id: 'draft', ...draft });
+
+  await loadOperations();
+
+  expect((await loadOperations()).slice(2)).toMatchObject([draft]);
+});
+
+test('a draft over the note limit is queued in parts', async () => {
+  const changes = { baseNote: 'Old', note: `${'😀'.repeat(2000)}Rest` };
+  await queue.storeDraft({ id: 'draft', target: createTarget('A'), changes });
+
+  expect((await loadOperations()).slice(2)).toMatchObject([
+    { changes: { baseNote: 'Old', note: '😀'.repeat(2000) } },
+    { changes: { baseNote: '', note: 'Rest' } },
+  ]);
+});
+
+test('a draft stays stored if it cannot be queued', async () => {
+  const draft = { target: createTarget('THIRD'), changes: { note: 'Typed' } };
+  await queue.storeDraft({ id: 'draft', ...draft });
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(loadOperations()).rejects.toThrow('Disk full');
+
+  expect((await loadOperations()).slice(2)).toMatchObject([draft]);
+});
+
 test('a failed read does not overwrite the stored operations', async () => {
   const expected = await loadOperations();
   jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, openScreen, renderApp } from './renderApp';
 import { createSample, SAMPLE_ID } from './samples';
 
+export const BADGE_CODE = 'K7M4QX9TRD';
 export const SAMPLE_LEAD = createSample('Lead', {
   name: 'Priya Nair',
   note: '',
@@ -38,6 +39,13 @@ export async function renderStaffScreen(
 /** Presses the last button named `name`, which is the one in an open sheet or dialog. */
 export async function pressTopButton(name) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTime();
+}
+
+export async function scanCode(text = BADGE_CODE) {
+  for (let frame = 0; frame < 3; frame += 1) {
+    fireEvent(screen.getByTestId('scanner'), 'scan', text);
+  }
   await advanceTime();
 }
 

@@ -19,16 +19,19 @@ export function useConfirmDiscard() {
 }
 
 /**
- * Asks before the user leaves a screen while `isDirty`. Returns `allowLeaving`,
- * to call after a successful save and before navigating.
+ * Asks before the user leaves a screen while `isDirty`, and calls `onDiscard` if they confirm.
+ * Returns `allowLeaving`, to call after a successful save and before navigating.
  */
-export function useDiscardGuard(isDirty) {
+export function useDiscardGuard(isDirty, onDiscard) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

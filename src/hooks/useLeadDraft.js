@@ -1,14 +1,13 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useFeedback } from '../contexts/FeedbackContext';
-import { getAuthenticatedUserId } from '../services/apiClient';
-import { getRequestLimit } from '../services/apiLimits';
+import { MAX_NOTE_LENGTH } from '../services/leadDrafts';
 import { createTextRules } from '../utils/forms';
 import { applyChanges, getEntryTarget } from '../utils/leadEntries';
+import { useClientId } from './useClientId';
+import { useLeadDraftBackup } from './useLeadDraftBackup';
 import { useQueueWriter } from './useLeadQueue';
-
-export const MAX_NOTE_LENGTH = getRequestLimit('LeadChanges', 'note');
 
 const NO_CHANGES = {};
 const noteRules = createTextRules({ maxLength: MAX_NOTE_LENGTH });
@@ -25,24 +24,17 @@ function setTag(changes, tag, isSelected) {
   };
 }
 
-/** Calls `saveChanges` when the editor may end without the user closing it. */
-function useSaveOnInterruption(saveChanges) {
+/** Calls `saveChanges` when the app leaves the foreground, so that colleagues get them. */
+function useSaveInBackground(saveChanges) {
   const saveLatestChanges = useEffectEvent(saveChanges);
 
   useEffect(() => {
-    // "inactive" counts: from iOS's app switcher, the app can be ended without further notice.
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'active') {
         saveLatestChanges();
       }
     });
-    return () => {
-      subscription.remove();
-      const isSignedOut = !getAuthenticatedUserId();
-      if (isSignedOut) {
-        saveLatestChanges();
-      }
-    };
+    return () => subscription.remove();
   }, []);
 }
 
@@ -59,7 +51,13 @@ export function useLeadDraft(entry) {
   const noteValidation = noteRules.validate(details.note);
   const noteError = noteValidation === true ? undefined : noteValidation;
   const typedTag = tagText.trim();
-  const isDirty = changes !== NO_CHANGES || typedTag !== '';
+  const allChanges = useMemo(
+    () => (typedTag ? setTag(changes, typedTag, true) : changes),
+    [changes, typedTag],
+  );
+  const isDirty = allChanges !== NO_CHANGES;
+  const id = useClientId();
+  const draft = { id, target: getEntryTarget(entry), changes: allChanges };
 
   /** Queues the changes. Resolves to false, after showing why, if they are still unsaved. */
   async function saveChanges() {
@@ -70,10 +68,10 @@ export function useLeadDraft(entry) {
       showToast(noteError, 'error');
       return false;
     }
-    const allChanges = typedTag ? setTag(changes, typedTag, true) : changes;
-    const isStored = await writeQueue(queue =>
-      queue.addOperation(getEntryTarget(entry), allChanges),
-    );
+    const isStored = await writeQueue(async queue => {
+      await queue.storeDraft(draft);
+      await queue.submitDraft(id);
+    });
     if (isStored) {
       setChanges(latest => (latest === changes ? NO_CHANGES : latest));
       setTagText('');
@@ -81,7 +79,14 @@ export function useLeadDraft(entry) {
     return isStored;
   }
 
-  useSaveOnInterruption(saveChanges);
+  function discardChanges() {
+    setChanges(NO_CHANGES);
+    setTagText('');
+    return writeQueue(queue => queue.removeDraft(id));
+  }
+
+  useLeadDraftBackup(draft, isDirty);
+  useSaveInBackground(saveChanges);
 
   return {
     details,
@@ -92,6 +97,7 @@ export function useLeadDraft(entry) {
     concurrentNote:
       (changes.baseNote ?? entry.note) === entry.note ? '' : entry.note,
     saveChanges,
+    discardChanges,
     setTagText,
     setNote: note =>
       setChanges(latest => ({ baseNote: entry.note, ...latest, note })),

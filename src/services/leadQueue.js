@@ -7,7 +7,9 @@ import {
 import { createUuid } from '../utils/uuid';
 import { getAuthenticatedUserId } from './apiClient';
 import { isRejection } from './apiError';
+import { createLeadDrafts } from './leadDrafts';
 import { editLead, recordScan } from './leadsApi';
+import { createListUpdater } from './storedList';
 
 /**
  * @typedef {object} Operation A scan or an edit that the server has not acknowledged.
@@ -48,26 +50,28 @@ function removeAcknowledged(operations, acknowledged, lead) {
  * `storage`, which sign-out leaves in place.
  */
 export function createLeadQueue({ storage, userId }) {
-  const storageKey = `leadQueue:${userId}`;
   /** The stored operations, oldest first. */
   const operationsStore = createStore([]);
   /** The latest `{operation, lead, isNew}` that the server acknowledged. */
   const acknowledgementStore = createStore(null);
-  let lastUpdate = Promise.resolve();
+  const updateOperations = createListUpdater(
+    storage,
+    `leadQueue:${userId}`,
+    operationsStore.setValue,
+  );
+  const { submitAllDrafts, ...draftActions } = createLeadDrafts({
+    storage,
+    userId,
+    addOperation,
+  });
   let activeSync = null;
 
-  // Each update starts from the stored list, so a failed read never overwrites it.
-  function updateOperations(transform) {
-    const update = lastUpdate.then(async () => {
-      const stored = JSON.parse((await storage.getItem(storageKey)) ?? '[]');
-      const operations = transform(stored);
-      if (operations !== stored) {
-        await storage.setItem(storageKey, JSON.stringify(operations));
-      }
-      operationsStore.setValue(operations);
-    });
-    lastUpdate = update.catch(() => {});
-    return update;
+  /** Resolves once the operation is in storage. */
+  function addOperation(target, changes = {}) {
+    return updateOperations(operations => [
+      ...operations,
+      { id: createUuid(), target, changes },
+    ]);
   }
 
   /** Throws if the operation must be sent again. */
@@ -115,14 +119,14 @@ export function createLeadQueue({ storage, userId }) {
   return {
     operationsStore,
     acknowledgementStore,
+    addOperation,
+    ...draftActions,
 
-    load: () => updateOperations(operations => operations),
-
-    /** Resolves once the operation is in storage. */
-    addOperation: (target, changes = {}) =>
-      updateOperations(operations => [
-        ...operations,
-        { id: createUuid(), target, changes },
+    /** Reads the queue, and appends the drafts that the previous run left. Call it once. */
+    load: () =>
+      Promise.all([
+        updateOperations(operations => operations),
+        submitAllDrafts(),
       ]),
 
     /** Redirects the operations under `targetKey` to `badge`, keeping their times and changes. */

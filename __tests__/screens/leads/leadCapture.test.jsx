@@ -4,21 +4,14 @@ import { AppState } from 'react-native';
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { createErrorResponse } from '../../support/fakeApi';
 import {
+  BADGE_CODE,
   pressTopButton,
   renderStaffScreen,
   SAMPLE_LEAD,
+  scanCode,
   typeNote,
 } from '../../support/leadScreens';
 import { advanceTime, openScreen } from '../../support/renderApp';
-
-const CODE = 'K7M4QX9TRD';
-
-async function scanCode(text = CODE) {
-  for (let frame = 0; frame < 3; frame += 1) {
-    fireEvent(screen.getByTestId('scanner'), 'scan', text);
-  }
-  await advanceTime();
-}
 
 function createDeferredResponse() {
   let resolve;
@@ -173,7 +166,7 @@ test('an unsynced scan stays in storage when the token is revoked', async () => 
 
   expect(adapters.tokenStore.clear).toHaveBeenCalled();
   expect(adapters.storage.entries.get(`leadQueue:${account.id}`)).toContain(
-    CODE,
+    BADGE_CODE,
   );
 });
 
@@ -190,7 +183,7 @@ test('without camera permission a typed code is captured', async () => {
   await pressTopButton('Add lead');
 
   expect(screen.getByText('The camera is turned off')).toBeOnTheScreen();
-  expect(listScans()).toMatchObject([{ code: CODE, source: 'manual' }]);
+  expect(listScans()).toMatchObject([{ code: BADGE_CODE, source: 'manual' }]);
 });
 
 test('the camera resumes after returning from another screen', async () => {

@@ -67,7 +67,7 @@ function LeadDetail({ entry, isDeleted, navigation }) {
   const showSavedToast = useSavedToast();
   const draft = useLeadDraft(entry);
   const deleteLead = useDeleteLead();
-  const allowLeaving = useDiscardGuard(draft.isDirty);
+  const allowLeaving = useDiscardGuard(draft.isDirty, draft.discardChanges);
 
   function leaveScreen() {
     allowLeaving();
@@ -91,6 +91,7 @@ function LeadDetail({ entry, isDeleted, navigation }) {
     if (isConfirmed) {
       deleteLead.mutate(entry.id, {
         onSuccess() {
+          draft.discardChanges();
           showToast(t('leads.detail.deleted'));
           leaveScreen();
         },

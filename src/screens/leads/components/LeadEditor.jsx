@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, FieldFrame, Notice, TextField } from '../../../components';
-import { MAX_NOTE_LENGTH } from '../../../hooks/useLeadDraft';
+import { MAX_NOTE_LENGTH } from '../../../services/leadDrafts';
 import { tones } from '../../../theme';
 import { RatingPicker } from './RatingPicker';
 import { TagPicker } from './TagPicker';

@@ -52,6 +52,7 @@ export function LeadSheet({ initialTarget, isLiveScan, onSaved, onClose }) {
       isConfirmed &&
       (await writeQueue(queue => queue.discardTarget(getTargetKey(target))))
     ) {
+      draft.discardChanges();
       onClose();
     }
   }
