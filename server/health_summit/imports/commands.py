@@ -41,7 +41,8 @@ def run_import(
 ) -> None:
     try:
         with open_transaction():
-            plan = plan_import(read_stream(kind, stream), will_write=not dry_run)
+            file = read_stream(kind, stream)
+            plan = plan_import(file, will_write=not dry_run)
             refusal = find_refusal(plan, accepts_lost_seats=dry_run or release_seats)
             if not dry_run and not refusal:
                 plan.write()
@@ -51,6 +52,8 @@ def run_import(
     click.echo("\n".join(map(format_row, plan.rows)))
     for note in plan.notes:
         click.echo(format_note(note), err=True)
+    if unread_headers := list_unread_headers(file):
+        click.echo(f"Columns not read: {', '.join(map(quote_text, unread_headers))}.", err=True)
     if refusal:
         raise click.ClickException(f"{refusal} Nothing was written.")
     totals = ", ".join(f"{action} {count}" for action, count in count_actions(plan.rows).items())
@@ -68,6 +71,15 @@ def read_stream(kind: ImportKind, stream: BinaryIO) -> ImportFile:
             f"{file.table.headers}; rename them, or match the columns in the app."
         )
     return file
+
+
+def list_unread_headers(file: ImportFile) -> list[str]:
+    read_indexes = set(file.column_indexes.values())
+    return [
+        header
+        for index, header in enumerate(file.table.headers)
+        if header and index not in read_indexes
+    ]
 
 
 def find_refusal(plan: Plan, *, accepts_lost_seats: bool) -> str | None:

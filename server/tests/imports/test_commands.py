@@ -32,6 +32,14 @@ def test_each_row_is_printed_with_its_action_and_values(run_command):
     assert (result.exit_code, count_rows(User)) == (0, 1)
 
 
+def test_unread_columns_are_named(event, run_command):
+    content = "Title,Day,Time,Speaker 1,Speaker 2\nYoga,1,14:00-15:00,Ada Obi,Bo Ek"
+
+    result = run_command("import-programme", content)
+
+    assert 'Columns not read: "Speaker 1", "Speaker 2".' in result.stderr
+
+
 def test_a_dry_run_writes_nothing(run_command):
     result = run_command("import-participants", PARTICIPANTS, "--dry-run")
 

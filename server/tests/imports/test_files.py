@@ -8,6 +8,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from health_summit.imports.files.table import MAX_ROW_COUNT
+from health_summit.imports.files.text import decode_text
 from health_summit.imports.files.xlsx_file import MAX_EXPANDED_BYTES
 from health_summit.imports.models import ImportKind
 from health_summit.imports.report import ImportRefusedError, Note, NoteCode
@@ -75,6 +76,16 @@ def test_a_file_with_one_row_is_decoded_correctly(name, encoding):
     import_participants(f"Name,Email\n{name},a@example.org".encode(encoding))
 
     assert get_names_by_email() == {"a@example.org": name}
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+@pytest.mark.parametrize(
+    "row", ["Åsa Öberg,u0@example.org,€5 Clinic", "Bo Ek,b@example.org,“Vita™” – “Café®” – «Nº1»"]
+)
+def test_symbols_do_not_mislead_the_decoder(row, encoding):
+    text = f"Name,Email,Company\r\n{row}\r\n"
+
+    assert decode_text(text.encode(encoding)) == text
 
 
 def test_line_numbers_count_title_rows_and_line_breaks_in_cells():

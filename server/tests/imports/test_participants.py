@@ -47,6 +47,15 @@ def test_a_given_name_that_occurs_in_the_family_name_is_kept():
     assert get_names_by_email() == {"jan@example.org": "Jan Jansen"}
 
 
+@pytest.mark.parametrize(
+    ("cell", "expected_title"), [("Prof. Dr.", ""), ("Ms", ""), ("MS nurse", "MS nurse")]
+)
+def test_an_honorific_is_not_a_job_title(cell, expected_title):
+    import_participants(f"Title,Name,Email\n{cell},Ada Obi,ada@example.org")
+
+    assert get_user_by_email("ada@example.org").title == expected_title
+
+
 def test_new_users_have_their_own_badge_code_and_no_opt_ins():
     import_participants("Name,Email\nAda,ada@example.org\nBo,bo@example.org")
 

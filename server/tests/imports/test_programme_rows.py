@@ -39,6 +39,8 @@ def build_schedule(*events):
         "May 15th, 2027;14:00–15:30",
         "Saturday;14:00 - 15:30",
         "2;2:00-3:30 pm",
+        "2;2:00;3:30 pm",
+        ";2027-05-15 02:00PM;2027-05-15 03:30PM",
         "Day 2;14:00;;90",
         "2;14:00;;1:30",
         "2;14:00;;1.5 h",
@@ -53,6 +55,23 @@ def test_a_time_reads_alike_however_it_is_spelled(cells):
     import_programme(f"{TIME_HEADER}Talk;{cells}")
 
     assert get_interval() == (get_event_time("14:00", 2), get_event_time("15:30", 2))
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_start"),
+    [
+        ("7:00-8:30 pm", "19:00"),
+        ("7-9pm", "19:00"),
+        ("10:00;10:45 p.m.", "22:00"),
+        ("9:00-5:00 pm", "09:00"),
+        ("11:00-12:30 pm", "11:00"),
+        ("07:00;8:30 pm", "07:00"),
+    ],
+)
+def test_a_start_shares_the_pm_of_an_end_that_follows_it(cells, expected_start):
+    import_programme(f"{TIME_HEADER}Talk;1;{cells}")
+
+    assert get_interval()[0] == get_event_time(expected_start)
 
 
 def test_excel_date_time_and_duration_cells_are_read():
@@ -141,6 +160,9 @@ def test_arbitrary_times_are_imported_skipped_or_refused(cells):
         ("Yoga;Breakout;", "talk", None),
         ("Yoga;Other;500", "talk", None),
         ("Yoga;Panel discussion;", "panel", None),
+        ("Yoga;Lunch symposium;", "talk", None),
+        ("Yoga;Lunch & Learn;", "talk", None),
+        ("Buffet;Networking lunch;", "break", None),
         ("Coffee break;;", "break", None),
     ],
 )

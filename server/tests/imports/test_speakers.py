@@ -24,6 +24,11 @@ def list_speakers():
     [
         ("Ada Obi, Bo Ek & Cy Lam", ["Ada Obi", "Bo Ek", "Cy Lam"]),
         ("Obi, Ada; Ek, Bo", ["Obi, Ada", "Ek, Bo"]),
+        ("Obi, Ada", ["Obi, Ada"]),
+        ("Obi, Ada M. <ada@example.org>", ["Obi, Ada M."]),
+        ("ada@example.org, bo@example.org", ["ada", "bo"]),
+        ("Moderator: Ada Obi; Speakers: Bo Ek", ["Ada Obi", "Bo Ek"]),
+        ("Ada Obi, DO, FACP, Bo Ek", ["Ada Obi, DO, FACP", "Bo Ek"]),
         ("Ada Obi, MD and Bo Ek", ["Ada Obi, MD", "Bo Ek"]),
         ("Ada Obi (Vita, Leeds), Bo Ek", ["Ada Obi", "Bo Ek"]),
         ("Ada Obi\nAda Obi", ["Ada Obi"]),

@@ -13,12 +13,16 @@ INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\uf
 SPREADSHEET_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!"}
 EXPONENT_NOTATION = re.compile(r"\d(\.\d+)?E[+-]\d\d", re.IGNORECASE)
 WORD = re.compile(r"[^\W_]+")
-HONORIFICS = re.compile(r"^((dr|prof|med|mr|mrs|ms|mx) )+")
+HONORIFIC_WORDS = ("dr", "prof", "med", "mr", "mrs", "ms", "mx")
+HONORIFICS = re.compile(rf"^(({'|'.join(HONORIFIC_WORDS)}) )+")
 
 
 def decode_text(content: bytes) -> str:
     # Unrestricted, the detector reads short Western files as cp1250, which corrupts "ñ".
-    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    # At its default threshold, it refuses files with many typographic symbols.
+    matches = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=0.5)
+    # `best()` can rank cp1252 above valid UTF-8, which garbles every accent.
+    match = max(matches, key=lambda candidate: candidate.multi_byte_usage, default=None)
     if match is None:
         raise build_unreadable_error()
     return str(match)

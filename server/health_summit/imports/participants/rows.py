@@ -6,7 +6,7 @@ from health_summit.accounts import schemas as limits
 from health_summit.accounts.models import Role
 from health_summit.imports.files.columns import ColumnSpec
 from health_summit.imports.files.record import Record, parse_email
-from health_summit.imports.files.text import normalize_words, truncate_text
+from health_summit.imports.files.text import HONORIFIC_WORDS, normalize_words, truncate_text
 from health_summit.imports.report import NoteCode, RowError, RowResult
 
 COLUMN_SPEC = ColumnSpec(
@@ -82,7 +82,7 @@ def read_participant(record: Record) -> ParticipantRow:
 
     cells = {
         "name": name,
-        "title": record.get_bounded_text("title", limits.MAX_TITLE_LENGTH),
+        "title": read_job_title(record),
         "company": record.get_bounded_text("company", limits.MAX_COMPANY_LENGTH),
         "bio": record.get_bounded_text("bio", limits.MAX_BIO_LENGTH, is_multiline=True),
     }
@@ -105,6 +105,13 @@ def read_name(record: Record) -> str:
 
 def contains_words(text: str, words: str) -> bool:
     return set(words.split()) <= set(text.split())
+
+
+def read_job_title(record: Record) -> str:
+    """Return an empty string for "Dr." or "Ms", which many lists hold under "Title"."""
+    title = record.get_bounded_text("title", limits.MAX_TITLE_LENGTH)
+    is_honorific = all(word in HONORIFIC_WORDS for word in normalize_words(title).split())
+    return "" if is_honorific else title
 
 
 def require_attendance(record: Record) -> None:

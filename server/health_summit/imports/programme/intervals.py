@@ -17,8 +17,8 @@ from health_summit.imports.report import ImportRefusedError, NoteCode, RowError
 
 # "09:00-10:30", but not "2027-05-14" or an offset such as "09:00-05:00" after a date.
 TIME_RANGE = re.compile(r"(\d[\d:.hapm ]*?) ?(?:[-–—]|to) ?(\d[\d:.hapmur ]*)", re.IGNORECASE)
-# In "2:00-3:30 pm" the start is in the afternoon too; in "11:00-12:30 pm" it is not.
-AFTERNOON_START = re.compile(r"[1-6]([:.]\d\d)?")
+TIME_WITHOUT_MERIDIEM = re.compile(r"(?P<hour>[1-9]|1[01])([:.]\d\d)?")
+PM_TIME = re.compile(r"(?P<hour>\d\d?)([:.]\d\d)? ?p\.? ?m\.?", re.IGNORECASE)
 # An end before the start means "after midnight" only for a session of at most this length.
 MAX_OVERNIGHT_DURATION = timedelta(hours=8)
 MAX_DURATION = timedelta(days=2)
@@ -30,8 +30,8 @@ def read_interval(record: Record, event: Event) -> tuple[datetime, datetime]:
     start_text, end_text = record.get_text("start"), record.get_text("end")
     if match := TIME_RANGE.fullmatch(start_text):
         start_text, end_text = match.groups()
-        if AFTERNOON_START.fullmatch(start_text) and "p" in end_text.lower():
-            start_text += " pm"
+    if shares_pm_with_end(start_text, end_text):
+        start_text += " pm"
     start = read_start(record, start_text, event)
 
     if end_text:
@@ -45,6 +45,12 @@ def read_interval(record: Record, event: Event) -> tuple[datetime, datetime]:
     if end <= start:
         raise RowError(NoteCode.END_NOT_AFTER_START)
     return start.astimezone(UTC), end.astimezone(UTC)
+
+
+def shares_pm_with_end(start_text: str, end_text: str) -> bool:
+    """True for "7:00" to "8:30 pm"; false for "11:00" to "12:30 pm" or "9:00" to "5:00 pm"."""
+    start, end = TIME_WITHOUT_MERIDIEM.fullmatch(start_text), PM_TIME.fullmatch(end_text)
+    return bool(start and end and int(start["hour"]) <= int(end["hour"]) % 12)
 
 
 def read_start(record: Record, start_text: str, event: Event) -> datetime:

@@ -46,11 +46,14 @@ COLUMN_SPEC = ColumnSpec(
     required_groups=[("title",), ("start", "date")],
 )
 
+# The first match counts, so a "Lunch symposium" is a talk.
 TYPE_PATTERNS = {
     SessionType.WORKSHOP: re.compile(r"workshop|hands on|masterclass"),
     SessionType.PANEL: re.compile(r"panel|round ?table|podium"),
+    SessionType.TALK: re.compile(
+        r"talk|keynote|lecture|presentation|symposium|seminar|learn|vortrag"
+    ),
     SessionType.BREAK: re.compile(r"\b(break|lunch|pause)\b"),
-    SessionType.TALK: re.compile(r"talk|keynote|lecture|presentation|vortrag"),
 }
 STATUSES_BY_WORD = {
     **dict.fromkeys(("scheduled", "confirmed", "accepted"), SessionStatus.SCHEDULED),

@@ -14,8 +14,12 @@ LIST_SEPARATOR = re.compile(r"[;|\n]")
 # Not inside parentheses, and not before a degree: "Ada Obi, MD (Clinic, Leeds)" is one person.
 PROSE_SEPARATOR = re.compile(
     r"(?:,| & | / | and )(?![^(]*\))"
-    r"(?! ?(?:M\.?D|Ph\.?D|MPH|MSc|BSc|MBA|MBBS|RN|RD|PharmD|FRCP|Jr|Sr)\b)"
+    r"(?! ?(?:M\.?D|Ph\.?D|DO|DDS|DPT|DrPH|DPhil|PharmD|MPH|MSc?|BSc|MBA|MBBS|NP|RN|RD"
+    r"|FA(?:AN|AP|CC|CP|CS|HA)|FESC|[FM]RC[PS]|Jr|Sr)\b)"
 )
+# "Obi, Ada" or "Obi, Ada M." is one person.
+INVERTED_NAME = re.compile(r"[^\s,@]+, [^\s,@]+( \w\.)?( [<(][^,]*[>)])?")
+ROLE_LABEL = re.compile(r"^\s*(chair|host|moderator|panell?ist|speaker)s?:", re.IGNORECASE)
 EMAIL = re.compile(r"[^\s<>(),;|]+@[^\s<>(),;|]+\.\w+")
 PARENTHESES = re.compile(r"\([^()]*\)|<\s*>")
 PLACEHOLDERS = {"", "tba", "tbc", "tbd", "n a", "n n", "none"}
@@ -44,7 +48,8 @@ def read_speakers(record: Record) -> list[SpeakerReference]:
 def parse_speakers(text: str) -> list[SpeakerReference]:
     if len(text) > MAX_CELL_LENGTH:
         raise RowError(NoteCode.VALUE_TOO_LONG, "speakers", MAX_CELL_LENGTH)
-    separator = LIST_SEPARATOR if LIST_SEPARATOR.search(text) else PROSE_SEPARATOR
+    is_list = LIST_SEPARATOR.search(text) or INVERTED_NAME.fullmatch(text)
+    separator = LIST_SEPARATOR if is_list else PROSE_SEPARATOR
     speakers = map(parse_speaker, separator.split(text))
     return [
         speaker
@@ -55,6 +60,7 @@ def parse_speakers(text: str) -> list[SpeakerReference]:
 
 def parse_speaker(text: str) -> SpeakerReference:
     """Read "Name", "address", "Name <address>" or "Name (address or affiliation)"."""
+    text = ROLE_LABEL.sub("", text)
     match = EMAIL.search(text)
     name = " ".join(PARENTHESES.sub("", EMAIL.sub("", text)).split())
     return SpeakerReference(name, parse_email(match[0], "speakers") if match else None)

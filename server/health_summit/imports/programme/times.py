@@ -16,7 +16,7 @@ SPREADSHEET_EPOCH = datetime.fromisoformat("1899-12-30")
 MINUTES_PER_DAY = 24 * 60
 MAX_CELL_LENGTH = 80
 
-ISO_DATE_TIME = re.compile(r"\d{4}-\d\d-\d\d[T ]\d\d:\d\d\S*( ?[+-][\d:]+)?")
+ISO_DATE_TIME = re.compile(r"\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.,]*(Z| ?[+-][\d:]+)?")
 # 46521 is 14 May 2027, and 0.375 is 09:00. "0.30" is a time of day instead.
 SERIAL_NUMBER = re.compile(r"(?P<days>\d{5}|0(?=[.,](?![0-5]\d$)))(?P<fraction>[.,]\d+)?")
 CLOCK_TIME = re.compile(
