@@ -3,20 +3,11 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
+from tests.media.support import create_image, upload_photo
 from tests.support.clients import ApiClient, get_error
 from tests.support.factories import UserFactory
 
 ROTATED_90_DEGREES = 6
-
-
-def create_image(size=(40, 20), image_format="JPEG", mode="RGB", **options):
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
-    return output.getvalue()
-
-
-def upload_photo(client, content):
-    return client.post("/media", data={"file": (BytesIO(content), "photo")})
 
 
 def store_and_open(client, content):
@@ -35,8 +26,11 @@ def test_supported_format_is_stored_as_jpeg(client, image_format):
     assert store_and_open(client, create_image(image_format=image_format)).format == "JPEG"
 
 
-def test_photo_is_rotated_upright(client):
-    assert store_and_open(client, create_image((40, 20), exif=create_exif())).size == (20, 40)
+@pytest.mark.parametrize("image_format", ["JPEG", "HEIF"])
+def test_photo_is_rotated_upright(client, image_format):
+    content = create_image((40, 20), image_format, exif=create_exif().tobytes())
+
+    assert store_and_open(client, content).size == (20, 40)
 
 
 def test_metadata_is_removed(client):
