@@ -30,13 +30,14 @@ test.each(['report', 'report.pdf'])(
   },
 );
 
-test('a PDF is white A4 with CSS backgrounds', async () => {
+test('a PDF is white A4 with a margin and CSS backgrounds', async () => {
   await pdf.createFromHtml({ html: '<p>', fileName: 'report' });
 
   expect(generatePDF).toHaveBeenLastCalledWith({
     html: '<p>',
     width: 595,
     height: 842,
+    padding: 28,
     bgColor: '#FFFFFF',
     shouldPrintBackgrounds: true,
   });
