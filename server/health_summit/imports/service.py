@@ -1,5 +1,6 @@
 """The import service, behind both the organizer's routes and the command line."""
 
+import re
 from dataclasses import dataclass
 
 from sqlalchemy import func, select
@@ -23,6 +24,8 @@ COLUMN_SPECS = {
     ImportKind.PARTICIPANTS: participant_rows.COLUMN_SPEC,
     ImportKind.PROGRAMME: programme_rows.COLUMN_SPEC,
 }
+# The second alternative finds a schedule below a comment, so that it is refused as invalid JSON.
+JSON_START = re.compile(r'\A\s*(\{|\[[{\r\n])|"schedule":\s*\{')
 
 
 @dataclass
@@ -47,7 +50,7 @@ def read_table(kind: ImportKind, content: bytes) -> Table:
     if content.startswith(ZIP_SIGNATURE):
         return read_xlsx(content, COLUMN_SPECS[kind])
     text = decode_text(content)
-    if not text.lstrip().startswith(("{", "[{", "[\n", "[\r")):
+    if not JSON_START.search(text):
         return read_csv(text, COLUMN_SPECS[kind])
     if kind is ImportKind.PARTICIPANTS:
         raise ImportRefusedError(

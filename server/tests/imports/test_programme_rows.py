@@ -1,10 +1,12 @@
 import json
 from contextlib import suppress
 from datetime import UTC, date, datetime, time, timedelta
+from io import BytesIO
 
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
+from openpyxl import Workbook
 
 from health_summit.imports.report import ImportRefusedError
 from health_summit.programme.service import list_sessions
@@ -80,6 +82,27 @@ def test_excel_date_time_and_duration_cells_are_read():
     import_programme(build_workbook(Sessions=[["Title", "Date", "Start", "Duration"], row]))
 
     assert get_interval() == (get_event_time("09:00"), get_event_time("09:45"))
+
+
+def test_a_merged_cell_counts_for_exactly_the_rows_that_it_spans():
+    workbook = Workbook()
+    sheet = workbook.create_sheet("Programme")
+    sheet.append(["Day", "Time", "Title", "Room"])
+    sheet.append([2, "10:00-11:00", "Sleep", "Hall"])
+    sheet.append([None, "11:00-12:00", "Diet"])
+    sheet.append([None, "12:00-13:00", "Yoga"])
+    sheet.merge_cells("A2:A4")
+    sheet.merge_cells("D2:D3")
+    stream = BytesIO()
+    workbook.save(stream)
+
+    import_programme(stream.getvalue())
+
+    assert [(session.day, session.room) for session in list_sessions()] == [
+        (2, "Hall"),
+        (2, "Hall"),
+        (2, ""),
+    ]
 
 
 def test_a_session_may_end_after_midnight():
@@ -198,6 +221,7 @@ def test_a_schedule_json_is_read():
     ("content", "expected_code"),
     [
         ('{"schedule": ', "import_malformed_json"),
+        (f"// Exported on Monday\n{build_schedule()}", "import_malformed_json"),
         ('{"talks": []}', "import_not_a_schedule"),
         (build_schedule({"persons": ["Ada"]}), "import_not_a_schedule"),
         (build_schedule(), "import_empty"),

@@ -1,15 +1,16 @@
 """Reads Excel workbooks."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from contextlib import closing
 from io import BytesIO
 from typing import cast
 from zipfile import ZipFile
 
-from openpyxl import load_workbook
+from openpyxl.reader.excel import ExcelReader
 from openpyxl.worksheet.worksheet import Worksheet
 
 from health_summit.imports.files.columns import ColumnSpec
+from health_summit.imports.files.merged_cells import fill_merged_cells, read_merged_ranges
 from health_summit.imports.files.table import (
     MAX_COLUMN_COUNT,
     Row,
@@ -34,9 +35,10 @@ def read_xlsx(content: bytes, spec: ColumnSpec) -> Table:
         with ZipFile(BytesIO(content)) as archive:
             require_bounded_size(archive)
             require_bounded_sheets(archive)
-        with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
-            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-            return read_best_sheet(cast(list[Worksheet], sheets), spec)
+        reader = ExcelReader(BytesIO(content), read_only=True, data_only=True)
+        reader.read()
+        with closing(reader.wb):
+            return read_best_sheet(reader, spec)
     except ImportRefusedError:
         raise
     except Exception as error:
@@ -63,10 +65,13 @@ def require_bounded_sheets(archive: ZipFile) -> None:
             require_bounded_row_count(row_count - HEADER_ROW_COUNT)
 
 
-def read_best_sheet(sheets: Sequence[Worksheet], spec: ColumnSpec) -> Table:
+def read_best_sheet(reader: ExcelReader, spec: ColumnSpec) -> Table:
+    all_sheets = cast(list[Worksheet], reader.wb.worksheets)
+    sheets = [sheet for sheet in all_sheets if sheet.sheet_state == "visible"]
     scores = {sheet: score_header(iterate_rows(sheet), spec) for sheet in sheets}
     best_sheet = max(sheets, key=lambda sheet: scores[sheet])
     headers, rows = split_header(iterate_rows(best_sheet), spec)
+    rows = fill_merged_cells(rows, read_merged_ranges(reader, best_sheet.title))
     table = Table(headers, collect_rows(rows))
     ignored_titles = [
         sheet.title for sheet in sheets if sheet is not best_sheet and any(scores[sheet])
