@@ -9,6 +9,7 @@ import {
 } from '../services/pollCache';
 import * as pollsApi from '../services/pollsApi';
 import { isPollOpen, sortPollsByStatus } from '../utils/polls';
+import { useClientId } from './useClientId';
 import { useSocketEvent } from './useSocketEvent';
 import { useSubscription } from './useSubscription';
 
@@ -85,7 +86,10 @@ function usePollMutation(mutationFn) {
 }
 
 export function useSavePoll(pollId) {
-  return usePollMutation(values => pollsApi.savePoll(pollId, values));
+  const id = useClientId();
+  return usePollMutation(values =>
+    pollsApi.savePoll(pollId, pollId ? values : { id, ...values }),
+  );
 }
 
 export function useSetPollStatus(pollId) {

@@ -35,7 +35,7 @@ export function castVote(pollId, optionId) {
 /**
  * Creates a draft when `pollId` is undefined.
  *
- * @param {Schemas['PollInput']} body
+ * @param {Schemas['PollInput'] | Schemas['PollCreation']} body
  * @returns {Promise<Schemas['Poll']>}
  */
 export function savePoll(pollId, body) {

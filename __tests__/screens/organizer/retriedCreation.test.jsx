@@ -32,6 +32,15 @@ const EDITORS = [
     label: 'Company name',
     openEditor: () => openScreen('ExhibitorEditor'),
   },
+  {
+    operation: 'POST /organizer/polls',
+    label: 'Question',
+    async openEditor() {
+      await openScreen('PollEditor');
+      fireEvent.changeText(screen.getByLabelText('Option 1'), 'Yes');
+      fireEvent.changeText(screen.getByLabelText('Option 2'), 'No');
+    },
+  },
 ];
 
 function dropResponse() {

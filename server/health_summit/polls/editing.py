@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from health_summit.core.clock import get_now
+from health_summit.core.idempotency import lock_client_id
 from health_summit.errors import ConflictError, InvalidInputError, NotFoundError
 from health_summit.extensions import db
 from health_summit.polls.events import emit_poll_removal, emit_poll_update
@@ -17,19 +18,25 @@ NEXT_STATUS = {PollStatus.DRAFT: PollStatus.OPEN, PollStatus.OPEN: PollStatus.CL
 
 
 def create_poll(values: Mapping[str, Any]) -> Poll:
-    """Create a draft from `values`, as loaded by `PollInputSchema`."""
-    poll = Poll()
+    """Create a draft from `values`, as loaded by `PollCreationSchema`.
+
+    If a poll has the `id` in `values`, it is updated instead.
+    """
+    if lock_client_id(Poll, values["id"]):
+        return update_poll(values["id"], values)
+    poll = Poll(id=values["id"])
     apply_values(poll, values)
     db.session.add(poll)
     db.session.flush()
     return poll
 
 
-def update_poll(poll_id: UUID, values: Mapping[str, Any]) -> None:
+def update_poll(poll_id: UUID, values: Mapping[str, Any]) -> Poll:
     poll = lock_poll(poll_id)
     apply_values(poll, values)
     db.session.flush()
     emit_poll_update(poll)
+    return poll
 
 
 def set_poll_status(poll_id: UUID, status: PollStatus) -> None:

@@ -7,6 +7,7 @@ from health_summit.accounts.access import get_current_user
 from health_summit.polls import editing, views, voting
 from health_summit.polls.results import PollResults
 from health_summit.polls.schemas import (
+    PollCreationSchema,
     PollInputSchema,
     PollResultsSchema,
     PollSchema,
@@ -55,10 +56,10 @@ def list_all_polls() -> list[PollView]:
 
 
 @blueprint.post("/organizer/polls")
-@blueprint.arguments(PollInputSchema)
+@blueprint.arguments(PollCreationSchema)
 @blueprint.response(201, PollSchema)
 def create_poll(values: dict[str, Any]) -> PollView:
-    """Create a draft."""
+    """Create a draft. Idempotent for one `id`."""
     return views.get_poll(get_current_user(), editing.create_poll(values).id)
 
 

@@ -1,5 +1,6 @@
 from marshmallow import ValidationError, fields, validate
 
+from health_summit.core.idempotency import ClientId
 from health_summit.core.schemas import RequestSchema, ResponseSchema, Text
 from health_summit.polls.models import PollStatus
 
@@ -58,6 +59,10 @@ class PollInputSchema(RequestSchema):
         required=True,
         validate=[validate.Length(MIN_OPTION_COUNT, MAX_OPTION_COUNT), require_distinct_labels],
     )
+
+
+class PollCreationSchema(PollInputSchema):
+    id = ClientId()
 
 
 class PollStatusInputSchema(RequestSchema):

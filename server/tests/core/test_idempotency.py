@@ -7,6 +7,7 @@ import pytest
 from health_summit.accounts.models import User
 from health_summit.event.models import Category
 from health_summit.expo.models import Exhibitor
+from health_summit.polls.models import Poll
 from health_summit.programme.models import Session
 from tests.support.clients import get_error
 from tests.support.clock import DEFAULT_TIME, get_event_time
@@ -38,10 +39,11 @@ SESSION = Creation("/organizer/sessions", Session, "title", TALK_VALUES)
 EXHIBITOR = Creation("/organizer/exhibitors", Exhibitor, "name", {})
 PARTICIPANT = Creation("/organizer/participants", User, "name", {})
 CATEGORY = Creation("/organizer/categories", Category, "name", {})
+POLL = Creation("/organizer/polls", Poll, "question", {"options": [{"label": "A"}, {"label": "B"}]})
 
 
 @pytest.fixture(
-    params=[SESSION, EXHIBITOR, PARTICIPANT, CATEGORY],
+    params=[SESSION, EXHIBITOR, PARTICIPANT, CATEGORY, POLL],
     ids=lambda creation: creation.model.__name__,
 )
 def creation(request):
