@@ -3,6 +3,7 @@ import {
   getEventValues,
   parseCoordinates,
   parseMeetingPoints,
+  searchTimeZones,
 } from '../../src/utils/eventForm';
 import { SAMPLE_EVENT } from '../support/samples';
 
@@ -23,6 +24,18 @@ test.each(['', 'Berlin', '52.5', '91, 0', '0, 181'])(
     expect(parseCoordinates(text)).toBeNull();
   },
 );
+
+test.each([
+  ['lond', 'Europe/London'],
+  ['São Paulo', 'America/Sao_Paulo'],
+  ['europe/rome', 'Europe/Rome'],
+])('the search "%s" finds %s', (searchText, expectedZone) => {
+  expect(searchTimeZones(searchText)).toEqual([expectedZone]);
+});
+
+test('a zone search ignores the middle of a word', () => {
+  expect(searchTimeZones('lo')).not.toContain('America/Guadeloupe');
+});
 
 test('meeting points skip blank and repeated lines', () => {
   expect(parseMeetingPoints('Lounge \n\nCafé\nLounge')).toEqual([

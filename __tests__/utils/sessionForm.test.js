@@ -74,3 +74,9 @@ describe('findSessionClashes', () => {
     expect(findSessionClashes([createSession(overrides)], edited)).toEqual([]);
   });
 });
+
+test('a cancelled session has no clashes', () => {
+  const session = createSession({ id: 'edited', status: 'cancelled' });
+
+  expect(findSessionClashes([createSession()], session)).toEqual([]);
+});

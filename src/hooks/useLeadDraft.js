@@ -10,6 +10,7 @@ import { useLeadDraftBackup } from './useLeadDraftBackup';
 import { useQueueWriter } from './useLeadQueue';
 
 const NO_CHANGES = {};
+const NO_TAG_INPUT = { text: '', tag: '' };
 const noteRules = createTextRules({ maxLength: MAX_NOTE_LENGTH });
 
 function setTag(changes, tag, isSelected) {
@@ -46,11 +47,12 @@ export function useLeadDraft(entry) {
   const writeQueue = useQueueWriter();
   const { showToast } = useFeedback();
   const [changes, setChanges] = useState(NO_CHANGES);
-  const [tagText, setTagText] = useState('');
+  // The new-tag field's `text`, and the `tag` that saving it adds.
+  const [tagInput, setTagInput] = useState(NO_TAG_INPUT);
   const details = applyChanges(entry, changes);
   const noteValidation = noteRules.validate(details.note);
   const noteError = noteValidation === true ? undefined : noteValidation;
-  const typedTag = tagText.trim();
+  const typedTag = tagInput.tag;
   const allChanges = useMemo(
     () => (typedTag ? setTag(changes, typedTag, true) : changes),
     [changes, typedTag],
@@ -74,14 +76,14 @@ export function useLeadDraft(entry) {
     });
     if (isStored) {
       setChanges(latest => (latest === changes ? NO_CHANGES : latest));
-      setTagText('');
+      setTagInput(NO_TAG_INPUT);
     }
     return isStored;
   }
 
   function discardChanges() {
     setChanges(NO_CHANGES);
-    setTagText('');
+    setTagInput(NO_TAG_INPUT);
     return writeQueue(queue => queue.removeDraft(id));
   }
 
@@ -92,13 +94,17 @@ export function useLeadDraft(entry) {
     details,
     isDirty,
     noteError,
-    tagText,
+    tagText: tagInput.text,
     /** Text that reached the lead after the user began typing. The server keeps both. */
     concurrentNote:
       (changes.baseNote ?? entry.note) === entry.note ? '' : entry.note,
     saveChanges,
     discardChanges,
-    setTagText,
+    setTagInput,
+    addTypedTag() {
+      setChanges(allChanges);
+      setTagInput(NO_TAG_INPUT);
+    },
     setNote: note =>
       setChanges(latest => ({ baseNote: entry.note, ...latest, note })),
     setRating: rating => setChanges(latest => ({ ...latest, rating })),

@@ -1,3 +1,4 @@
+import { normalizeText } from './text';
 import { listTimeZoneNames } from './time';
 
 const COORDINATES_PATTERN =
@@ -29,6 +30,19 @@ export function getEventValues(event, supportEmail) {
     codeOfConduct: '',
     privacyText: '',
   };
+}
+
+const splitWords = text => normalizeText(text).split(/[\s/_-]+/);
+
+/** Returns the time zone names in which each word of `searchText` starts a word. */
+export function searchTimeZones(searchText) {
+  const prefixes = splitWords(searchText);
+  return listTimeZoneNames().filter(name => {
+    const words = splitWords(name);
+    return prefixes.every(prefix =>
+      words.some(word => word.startsWith(prefix)),
+    );
+  });
 }
 
 /** Parses "52.52, 13.37", as map apps copy it. Returns null for anything else. */

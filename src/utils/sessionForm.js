@@ -64,9 +64,13 @@ const normalizeRoom = room => room.trim().toLowerCase();
 
 /**
  * Returns `{other, speaker}` for each of `sessions` that needs one of `session`'s speakers at
- * the same time, and `{other}` for each that needs its room. Breaks occupy no room.
+ * the same time, and `{other}` for each that needs its room. Breaks occupy no room, and a cancelled
+ * session clashes with nothing.
  */
 export function findSessionClashes(sessions, session) {
+  if (session.status === 'cancelled') {
+    return [];
+  }
   const room = session.type === 'break' ? '' : normalizeRoom(session.room);
   return sessions
     .filter(

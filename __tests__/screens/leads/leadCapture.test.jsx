@@ -186,6 +186,15 @@ test('without camera permission a typed code is captured', async () => {
   expect(listScans()).toMatchObject([{ code: BADGE_CODE, source: 'manual' }]);
 });
 
+test('a camera that fails offers typing the code', async () => {
+  await renderStaffScreen('LeadScanner');
+
+  fireEvent(screen.getByTestId('scanner'), 'error');
+
+  expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Badge code')).toBeOnTheScreen();
+});
+
 test('the camera resumes after returning from another screen', async () => {
   await renderStaffScreen('LeadScanner');
   const isCameraActive = () =>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
@@ -37,6 +37,24 @@ test('the e-mail address opens the mail app as the only recipient', async () => 
   await pressTopButton(/example\.org/);
 
   expect(Linking.openURL).toHaveBeenCalledWith('mailto:a%3Fcc%3Db@example.org');
+});
+
+test.each([
+  ['added', () => pressTopButton('Add')],
+  ['left in its field', () => {}],
+])('a typed tag that is %s takes the known spelling', async (_, finishTag) => {
+  const taggedLead = { ...SAMPLE_LEAD, id: 'other', tags: ['Demo'] };
+  const { listEdits } = await renderStaffScreen('LeadDetail', {
+    ...options,
+    responses: { 'GET /leads': [SAMPLE_LEAD, taggedLead] },
+  });
+  await pressTopButton('Add a tag');
+  fireEvent.changeText(screen.getByLabelText('New tag'), 'demo ');
+  await finishTag();
+
+  await pressTopButton('Save changes');
+
+  expect(listEdits()).toMatchObject([{ addedTags: ['Demo'] }]);
 });
 
 test('a deleted lead leaves the list', async () => {

@@ -99,6 +99,38 @@ test('a refused walk-in keeps what was typed', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada');
 });
 
+test.each([
+  ['Ada Ek', { name: 'Ada Ek' }],
+  ['ada@example.org', { name: 'Ada Ek', email: 'ada@example.org' }],
+])('a walk-in starts from the failed search "%s"', async (text, expected) => {
+  const { listBodies } = await openAsOrganizer(
+    'OrganizerParticipants',
+    undefined,
+    { 'GET /organizer/participants': { items: [], nextCursor: null } },
+  );
+  fireEvent.changeText(screen.getByLabelText(/^Name, e-mail/), text);
+  await advanceTime(1000);
+  await pressButton('Add walk-in');
+  expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ada Ek');
+  await pressButton('Save');
+
+  expect(listBodies('POST /organizer/participants')).toMatchObject([expected]);
+});
+
+test('a programme search leads to matches on the other day', async () => {
+  const session = createSample('Session', { title: 'Sleep lab', day: 2 });
+  await openAsOrganizer('OrganizerProgramme', undefined, {
+    'GET /sessions': [session],
+  });
+  fireEvent.changeText(screen.getByLabelText(/^Title, room/), 'sleep');
+
+  await pressButton('See matches on day 2');
+
+  expect(screen.getByText('Sleep lab')).toBeOnTheScreen();
+});
+
 test('an error on a list item shows beside its field', async () => {
   await openAsOrganizer('OrganizerEvent', undefined, {
     'PUT /organizer/event': createErrorResponse(422, 'invalid_input', {

@@ -17,10 +17,10 @@ import { EditorScreen } from './components/EditorScreen';
 import { FormChoiceField } from './components/FormChoiceField';
 import { ItemQueryScreen } from './components/ItemQueryScreen';
 
-/** Edits the registration of `userId`, or adds a walk-in. */
+/** Edits the registration of `userId`, or adds a walk-in whose name or e-mail is `searchText`. */
 export function ParticipantEditorScreen({ route }) {
   const { t } = useTranslation();
-  const userId = route.params?.userId;
+  const { userId, searchText = '' } = route.params ?? {};
   const query = useParticipant(userId);
   const header = (
     <Header
@@ -30,26 +30,33 @@ export function ParticipantEditorScreen({ route }) {
   return userId && !query.data ? (
     <ItemQueryScreen header={header} query={query} />
   ) : (
-    <ParticipantEditor header={header} participant={query.data} />
+    <ParticipantEditor
+      header={header}
+      participant={query.data}
+      searchText={searchText}
+    />
   );
 }
 
-function getParticipantValues(participant) {
+function getParticipantValues(participant, searchText = '') {
+  const isEmail = searchText.includes('@');
   return {
-    name: participant?.name ?? '',
-    email: participant?.email ?? '',
+    name: participant?.name ?? (isEmail ? '' : searchText),
+    email: participant?.email ?? (isEmail ? searchText : ''),
     title: participant?.title ?? '',
     company: participant?.company ?? '',
     role: participant?.role ?? 'attendee',
   };
 }
 
-function ParticipantEditor({ header, participant }) {
+function ParticipantEditor({ header, participant, searchText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestConfirmation, showToast } = useFeedback();
   const saveParticipant = useSaveParticipant(participant?.id);
-  const form = useForm({ defaultValues: getParticipantValues(participant) });
+  const form = useForm({
+    defaultValues: getParticipantValues(participant, searchText),
+  });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const hasEmail = Boolean(participant?.email);
 
@@ -61,7 +68,10 @@ function ParticipantEditor({ header, participant }) {
     });
 
   async function saveValues(values) {
-    const changes = pickChangedFields(form.formState.defaultValues, {
+    const initialValues = participant
+      ? form.formState.defaultValues
+      : getParticipantValues();
+    const changes = pickChangedFields(initialValues, {
       ...values,
       email: values.email.trim(),
     });

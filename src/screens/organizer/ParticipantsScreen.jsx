@@ -28,6 +28,12 @@ export function ParticipantsScreen({ navigation }) {
   const [isPrinting, setIsPrinting] = useState(false);
   const query = useParticipantSearch(searchText, role);
 
+  // The desk has usually just searched for the person in vain.
+  const addWalkIn = () =>
+    navigation.navigate('OrganizerParticipantEditor', {
+      searchText: query.data?.length === 0 ? searchText.trim() : '',
+    });
+
   const renderParticipant = ({ item: participant }) => (
     <PersonCard
       person={participant}
@@ -89,7 +95,7 @@ export function ParticipantsScreen({ navigation }) {
             fills
             icon="person-add-outline"
             label={t('organizer.participants.add')}
-            onPress={() => navigation.navigate('OrganizerParticipantEditor')}
+            onPress={addWalkIn}
           />
         </Row>
       }

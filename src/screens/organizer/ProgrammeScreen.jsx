@@ -30,19 +30,27 @@ export function ProgrammeScreen({ navigation }) {
   const openEditor = params =>
     navigation.navigate('OrganizerSessionEditor', params);
   const openImport = () => navigation.navigate('Import', { kind: 'programme' });
-  const isListed = session =>
-    session.day === day &&
+  const matches = (query.data ?? []).filter(session =>
     matchesSearch(searchText, [
       session.title,
       session.room,
       ...session.speakers.map(speaker => speaker.name),
-    ]);
+    ]),
+  );
+  const otherDay = matches.find(session => session.day !== day)?.day;
 
   const emptyState = searchText ? (
     <EmptyState
       icon="search-outline"
-      title={t('organizer.programme.noResultsTitle')}
+      title={t('organizer.programme.noResultsTitle', { day })}
       body={t('organizer.programme.noResultsBody')}
+      action={
+        otherDay && {
+          variant: 'secondary',
+          label: t('organizer.programme.showOtherDay', { day: otherDay }),
+          onPress: () => setDay(otherDay),
+        }
+      }
     />
   ) : (
     <EmptyState
@@ -93,7 +101,7 @@ export function ProgrammeScreen({ navigation }) {
         {sessions => (
           <CardList
             key={day}
-            data={sessions.filter(isListed)}
+            data={matches.filter(session => session.day === day)}
             renderItem={({ item: session }) => (
               <ProgrammeCard
                 session={session}

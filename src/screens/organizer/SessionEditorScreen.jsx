@@ -52,6 +52,7 @@ function SessionEditor({ header, session, day }) {
   const sessions = useSessions().data ?? [];
   const clientId = useClientId();
   const sessionId = session?.id ?? clientId;
+  const status = session?.status;
   const form = useForm({
     defaultValues: getSessionValues(event, session, day),
   });
@@ -86,7 +87,10 @@ function SessionEditor({ header, session, day }) {
       return;
     }
     // The form's clash notices may be scrolled out of view.
-    if (findSessionClashes(sessions, { ...body, id: sessionId }).length > 0) {
+    if (
+      findSessionClashes(sessions, { ...body, id: sessionId, status }).length >
+      0
+    ) {
       leaveWithToast(t('organizer.session.savedWithClash'), 'warning');
     } else {
       leaveWithToast(t('organizer.session.saved'));
@@ -100,15 +104,17 @@ function SessionEditor({ header, session, day }) {
 
   return (
     <EditorScreen header={header} form={form} onSave={saveValues}>
-      {session?.status === 'cancelled' && (
+      {status === 'cancelled' && (
         <Notice
           tone={tones.danger}
           icon="close-circle-outline"
           message={t('organizer.session.isCancelled')}
         />
       )}
-      {session?.type === 'workshop' && <RosterRow session={session} />}
-      <SessionFields form={form} sessionId={sessionId} />
+      {session?.type === 'workshop' && status === 'scheduled' && (
+        <RosterRow session={session} />
+      )}
+      <SessionFields form={form} sessionId={sessionId} status={status} />
       {session && <SessionActions session={session} onDelete={removeSession} />}
     </EditorScreen>
   );

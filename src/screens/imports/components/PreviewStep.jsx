@@ -101,6 +101,16 @@ function ConfirmButton({ job, isStale }) {
   const confirmation = useConfirmImport(job.id);
   const count = job.counts.add + job.counts.update;
 
+  function getLabel() {
+    const { length: missingCount } = job.preview.missingFields;
+    if (missingCount > 0) {
+      return t('imports.columnsNeeded', { count: missingCount });
+    }
+    return count
+      ? t(`imports.${job.kind}.confirm`, { count })
+      : t('imports.nothingToImport');
+  }
+
   async function confirmImport() {
     const { lostSeatCount } = job.preview;
     const isAccepted =
@@ -118,11 +128,7 @@ function ConfirmButton({ job, isStale }) {
 
   return (
     <Button
-      label={
-        count
-          ? t(`imports.${job.kind}.confirm`, { count })
-          : t('imports.nothingToImport')
-      }
+      label={getLabel()}
       disabled={count === 0 || isStale}
       isBusy={confirmation.isPending}
       onPress={confirmImport}

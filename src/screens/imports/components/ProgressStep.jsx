@@ -8,18 +8,20 @@ import {
   ScrollScreen,
 } from '../../../components';
 import { useAccent } from '../../../contexts/AccentContext';
+import { useIsOnline } from '../../../hooks/useConnectivity';
 
 export function ProgressStep({ header, job, fileName }) {
   const { t } = useTranslation();
   const accent = useAccent();
-  const isImporting = job?.status === 'importing';
+  const isOnline = useIsOnline();
+  const activity = job?.status === 'importing' ? 'importing' : 'reading';
   return (
     <ScrollScreen header={header} offlineMessage={t('common.offline')}>
       <ListGroup>
         <ListRow
           icon="document-text-outline"
           label={fileName}
-          hint={isImporting ? t('imports.importing') : t('imports.reading')}
+          hint={t(`imports.${isOnline ? activity : 'waitingForConnection'}`)}
           trailing={<ActivityIndicator color={accent.color} aria-hidden />}
         />
       </ListGroup>

@@ -65,11 +65,9 @@ export function HourChart({ days }) {
                     MIN_BAR_HEIGHT,
                     (MAX_BAR_HEIGHT * leadCount) / peakCount,
                   ),
-                  backgroundColor:
-                    leadCount === peakCount
-                      ? accent.color
-                      : accent.tone.background,
+                  backgroundColor: accent.color,
                 },
+                leadCount < peakCount && styles.offPeakBar,
               ]}
             />
             <AppText variant="caption" isCentered>
@@ -92,4 +90,5 @@ const styles = StyleSheet.create({
   },
   column: { flexGrow: 1, minWidth: 22, gap: spacing.xs },
   bar: { borderRadius: 6 },
+  offPeakBar: { opacity: 0.25 },
 });

@@ -42,7 +42,12 @@ export function QrCard({ user }) {
           {user.name}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="secondary" color={colors.onAccent} isCentered>
+          <AppText
+            variant="secondary"
+            color={colors.onAccent}
+            isCentered
+            numberOfLines={2}
+          >
             {subtitle}
           </AppText>
         )}

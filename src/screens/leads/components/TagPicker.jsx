@@ -22,15 +22,16 @@ export function TagPicker({ draft }) {
     ? teamTags.slice(0, MAX_SUGGESTION_COUNT)
     : t('leads.editor.suggestedTags', { returnObjects: true });
 
+  function changeTagText(typedText) {
+    const text = [...typedText].slice(0, MAX_TAG_LENGTH).join('');
+    const knownTag = [...teamTags, ...suggestions, ...selectedTags].find(
+      tag => tag.toLowerCase() === text.trim().toLowerCase(),
+    );
+    draft.setTagInput({ text, tag: knownTag ?? text.trim() });
+  }
+
   function addTypedTag() {
-    const typedTag = draft.tagText.trim();
-    if (typedTag) {
-      const knownTag = [...teamTags, ...suggestions, ...selectedTags].find(
-        tag => tag.toLowerCase() === typedTag.toLowerCase(),
-      );
-      draft.setTag(knownTag ?? typedTag, true);
-    }
-    draft.setTagText('');
+    draft.addTypedTag();
     setIsAdding(false);
   }
 
@@ -63,9 +64,7 @@ export function TagPicker({ draft }) {
             enterKeyHint="done"
             value={draft.tagText}
             style={styles.field}
-            onChangeText={text =>
-              draft.setTagText([...text].slice(0, MAX_TAG_LENGTH).join(''))
-            }
+            onChangeText={changeTagText}
             onSubmitEditing={addTypedTag}
           />
           <Button

@@ -3,8 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, SearchField } from '../../../components';
-import { matchesSearch } from '../../../utils/text';
-import { listTimeZoneNames } from '../../../utils/time';
+import { searchTimeZones } from '../../../utils/eventForm';
 import { PickerField } from './PickerField';
 import { SearchResults, SearchSheet } from './SearchSheet';
 
@@ -43,14 +42,13 @@ export function FormTimeZoneField({ control, name, label, hint }) {
 function TimeZoneSheet({ title, onSelect, onClose }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const zones = listTimeZoneNames()
-    .map(id => ({ id, label: formatZoneName(id) }))
-    .filter(zone => matchesSearch(searchText, [zone.label]));
+  const zones = searchTimeZones(searchText).map(id => ({ id }));
   return (
     <SearchSheet
       title={title}
       searchField={
         <SearchField
+          autoFocus
           placeholder={t('organizer.event.searchZones')}
           value={searchText}
           onChangeText={setSearchText}
@@ -60,7 +58,7 @@ function TimeZoneSheet({ title, onSelect, onClose }) {
     >
       <SearchResults
         items={zones}
-        renderItem={zone => <AppText>{zone.label}</AppText>}
+        renderItem={zone => <AppText>{formatZoneName(zone.id)}</AppText>}
         emptyText={t('organizer.event.noZones')}
         overflowText={t('organizer.event.moreZones')}
         onSelect={zone => {

@@ -28,6 +28,7 @@ export function ParticipantPicker({
       title={title}
       searchField={
         <ParticipantSearchField
+          autoFocus
           value={searchText}
           onChangeText={setSearchText}
         />

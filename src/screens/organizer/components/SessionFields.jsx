@@ -26,7 +26,7 @@ import { FormSpeakersField } from './FormSpeakersField';
 const SESSION_TYPES = ['talk', 'panel', 'workshop', 'break'];
 const CAPACITY_PATTERN = /^\s*0*[1-9]\d{0,4}\s*$/;
 
-export function SessionFields({ form, sessionId }) {
+export function SessionFields({ form, sessionId, status }) {
   const { t } = useTranslation();
   const event = useEvent();
   const eventTime = useEventTime();
@@ -36,6 +36,7 @@ export function SessionFields({ form, sessionId }) {
   const clashes = findSessionClashes(sessions, {
     ...buildSessionBody(event, values),
     id: sessionId,
+    status,
   });
 
   const bindField = name => ({
@@ -85,7 +86,12 @@ export function SessionFields({ form, sessionId }) {
 
   return (
     <>
-      <FormTextField {...bindText('title')} isRequired />
+      <FormTextField
+        {...bindText('title')}
+        isRequired
+        multiline
+        submitBehavior="blurAndSubmit"
+      />
       <FormChoiceField
         {...bindField('type')}
         values={SESSION_TYPES}
