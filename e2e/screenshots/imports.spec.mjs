@@ -20,10 +20,12 @@ async function openImport(openPhone, kind) {
 test('participants', async ({ openPhone }) => {
   const phone = await openImport(openPhone, 'participants');
   await phone.captureScreen('imports-file-empty');
+  await phone.captureWithLargeText('imports-file');
 
   await chooseImportFile(phone, 'Registrations May.csv', PARTICIPANTS);
   await phone.getText('Kwame Mensah').waitFor();
   await phone.captureScreen('imports-preview-add');
+  await phone.captureWithLargeText('imports-preview');
 
   await phone.getByRole('radio', 'Skip 3').click();
   await phone.getText('Abena Mensah').waitFor();
@@ -32,6 +34,22 @@ test('participants', async ({ openPhone }) => {
   await phone.pressButton('Import 3 people');
   await phone.getText('Import complete').waitFor();
   await phone.captureScreen('imports-result');
+  await phone.captureWithLargeText('imports-result');
+
+  await phone.pressButton('Done');
+  await phone.openScreen('Import', { kind: 'participants' });
+  await chooseImportFile(phone, 'Registrations May.csv', PARTICIPANTS);
+  await phone.getText('Abena Mensah').waitFor();
+  await phone.captureScreen('imports-preview-empty');
+
+  await phone.failRequests('/organizer/imports/*/rows*');
+  await phone.getByRole('radio', /^No change/).click();
+  await phone.getText('That didn’t load').waitFor();
+  await phone.captureScreen('imports-preview-error');
+
+  await phone.setOnline(false);
+  await phone.getButton('Retry').last().click();
+  await phone.captureScreen('imports-preview-offline');
 });
 
 test('column matching', async ({ openPhone }) => {
@@ -72,6 +90,10 @@ test('a programme that costs a seat', async ({ openPhone, server }) => {
 
 test('refused, offline and loading', async ({ openPhone }) => {
   const phone = await openImport(openPhone, 'programme');
+  await phone.setOnline(false);
+  await phone.captureScreen('imports-file-offline');
+  await phone.setOnline(true);
+
   await chooseImportFile(phone, 'schedule.json', '{"talks": []}');
   await phone.getText(/^That is not a schedule/).waitFor();
   await phone.captureScreen('imports-file-error');
@@ -79,8 +101,8 @@ test('refused, offline and loading', async ({ openPhone }) => {
   await phone.stallRequests('/organizer/imports/*');
   await chooseImportFile(phone, 'programme.csv', 'Title,Start\nYoga,10:00');
   await phone.getText('Reading your file…').waitFor();
-  await phone.captureScreen('imports-preview-loading');
+  await phone.captureScreen('imports-reading');
 
   await phone.setOnline(false);
-  await phone.captureScreen('imports-preview-offline');
+  await phone.captureScreen('imports-reading-offline');
 });

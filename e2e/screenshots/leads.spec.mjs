@@ -1,5 +1,6 @@
 import { LOGINS, test } from '../support/fixtures.mjs';
-import { openLeads, scanWithNote, UNKNOWN_CODE } from '../support/leads.mjs';
+import { openLeads, UNKNOWN_CODE } from '../support/leads.mjs';
+import { testScreenStates } from '../support/screenStates.mjs';
 
 const LONG_PROFILE = {
   name: 'Prof. Maximiliana Featherstonehaugh-Łęcka',
@@ -14,6 +15,10 @@ test('QR card', async ({ openPhone }) => {
   await phone.getText('Glucora').waitFor();
   await phone.captureScreen('leads-card');
 
+  await phone.setOnline(false);
+  await phone.captureScreen('leads-card-offline');
+  await phone.setOnline(true);
+
   await phone.pressButton('Withdraw from Glucora');
   await phone.captureScreen('leads-card-withdraw');
 
@@ -27,6 +32,10 @@ test('QR card with long text and no holders', async ({ openPhone, server }) => {
   const phone = await openPhone(LOGINS.speaker);
   await phone.openScreen('MyQrCard');
   await phone.getText('No exhibitor has your contact').waitFor();
+  await phone.captureScreen('leads-card-long');
+  await phone.captureWithLargeText('leads-card-long');
+
+  await phone.getButton('Explore the expo').scrollIntoViewIfNeeded();
   await phone.captureScreen('leads-card-empty');
 });
 
@@ -36,6 +45,7 @@ test('scanner', async ({ openPhone, server }) => {
   await openLeads(phone);
   await phone.pressButton('Scan');
   await phone.captureScreen('leads-scanner');
+  await phone.captureWithLargeText('leads-scanner');
 
   await phone.scanCode(`app:${badgeCode}`);
   await phone.getByRole('radio', 'Hot').click();
@@ -47,6 +57,8 @@ test('scanner', async ({ openPhone, server }) => {
   await phone.captureWithLargeText('leads-scanner-sheet');
 
   await phone.pressButton('Save and scan next');
+  await phone.getText('Lead saved').waitFor();
+  await phone.getText('Lead saved').waitFor({ state: 'hidden' });
   await phone.scanCode(UNKNOWN_CODE);
   await phone.getText('Badge not recognised').waitFor();
   await phone.captureScreen('leads-scanner-unknown');
@@ -64,18 +76,26 @@ test('scanner without permission', async ({ openPhone }) => {
   await phone.openScreen('LeadScanner');
   await phone.getText('The camera is turned off').waitFor();
   await phone.captureScreen('leads-scanner-denied');
+  await phone.captureWithLargeText('leads-scanner-denied');
 });
 
 test('list and detail', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.exhibitor);
   await openLeads(phone);
   await phone.captureScreen('leads-list');
-  await phone.captureWithLargeText('leads-list');
 
   await phone.pressButton(/Dr Priya Nair/);
   await phone.captureScreen('leads-detail');
 
+  await phone.setOnline(false);
+  await phone.getByRole('radio', 'Hot').click();
+  await phone.captureScreen('leads-detail-offline');
+
   await phone.pressButton('Back');
+  await phone.captureScreen('leads-detail-discard');
+
+  await phone.confirmDialog('Discard');
+  await phone.setOnline(true);
   await phone.getField('Search 12 leads').fill('zebra');
   await phone.captureScreen('leads-list-no-match');
 });
@@ -88,23 +108,45 @@ test('list and detail with long text', async ({ openPhone, server }) => {
   await phone.getText(LONG_PROFILE.name).waitFor();
   await phone.captureScreen('leads-list-long');
 
+  await phone.pressButton('Scan');
+  await phone.scanCode(person.user.badgeCode);
+  await phone.getText('Already a lead').waitFor();
+  await phone.captureScreen('leads-scanner-sheet-long');
+
+  await phone.pressButton('Save lead');
+  await phone.getText('Lead saved').waitFor();
+  await phone.getText('Lead saved').waitFor({ state: 'hidden' });
   await phone.pressButton(/Maximiliana/);
   await phone.pressButton('Add a tag');
   await phone.captureScreen('leads-detail-long');
 
+  const { exhibitorId } = phone.account.user;
+  await person.call(`DELETE /me/contact-holders/${exhibitorId}`);
+  await phone.getText(/^This person withdrew/).waitFor();
+  await phone.captureScreen('leads-detail-withdrawn');
+
   const leads = await phone.account.call('GET /leads');
-  const { id } = leads.find(lead => lead.userId === person.user.id);
+  const { id } = leads.find(lead => lead.userId === null);
   await phone.account.call(`DELETE /leads/${id}`);
   await phone.getText('This lead was deleted').scrollIntoViewIfNeeded();
   await phone.captureScreen('leads-detail-deleted');
+
+  await phone.pressButton('Back');
+  await phone.openScreen('LeadDetail', { leadId: id });
+  await phone.getButton('Back to leads').waitFor();
+  await phone.captureScreen('leads-detail-missing');
 });
 
 test('offline queue', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.exhibitor);
   await openLeads(phone);
   await phone.setOnline(false);
-  await scanWithNote(phone, UNKNOWN_CODE, 'Ask about the June pilot');
+  await phone.pressButton('Scan');
   await phone.captureScreen('leads-scanner-offline');
+
+  await phone.scanCode(UNKNOWN_CODE);
+  await phone.getField('Note').fill('Ask about the June pilot');
+  await phone.captureScreen('leads-scanner-sheet-offline');
 
   await phone.pressButton('Save lead');
   await phone.getText(/Saved on this phone. It will/).waitFor();
@@ -131,12 +173,37 @@ test('reports', async ({ openPhone }) => {
   await phone.openScreen('Reports');
   await phone.getText('By hour').waitFor();
   await phone.captureScreen('leads-reports');
-  await phone.captureWithLargeText('leads-reports');
+
+  await phone.setOnline(false);
+  await phone.captureScreen('leads-reports-offline');
+  await phone.setOnline(true);
 
   await phone.stallRequests('/reports/exports');
   await phone.pressButton('PDF report');
   await phone.getText('By category').scrollIntoViewIfNeeded();
   await phone.captureScreen('leads-reports-exporting');
+});
+
+test('reports on day 2, with long names', async ({ openPhone, server }) => {
+  await server.setTime('14:20', 2);
+  const { badgeCode } = await server.findUser('Dr Maya Lind');
+  const phone = await openPhone(LOGINS.exhibitor);
+  await phone.account.call('PATCH /me', LONG_PROFILE);
+  await openLeads(phone);
+  await phone.pressButton('Scan');
+  await phone.scanCode(badgeCode);
+  await phone.getText('New lead').waitFor();
+  await phone.pressButton('Save lead');
+  await phone.getText('Lead saved').waitFor();
+  await phone.getText('Lead saved').waitFor({ state: 'hidden' });
+  await phone.captureScreen('leads-list-day-2');
+
+  await phone.pressButton('Reports');
+  await phone.getText('Day 2 · 1').waitFor();
+  await phone.captureScreen('leads-reports-day-2');
+
+  await phone.getText(LONG_PROFILE.name).last().scrollIntoViewIfNeeded();
+  await phone.captureScreen('leads-reports-long');
 });
 
 test('a stand without leads', async ({ openPhone, server }) => {
@@ -152,23 +219,21 @@ test('a stand without leads', async ({ openPhone, server }) => {
   await phone.captureScreen('leads-reports-empty');
 });
 
-for (const [state, methodName] of [
-  ['loading', 'stallRequests'],
-  ['error', 'failRequests'],
-]) {
-  test(`list and reports: ${state}`, async ({ openPhone }) => {
-    const phone = await openPhone(LOGINS.exhibitor, {
-      beforeLoad: newPhone => newPhone[methodName]('{/leads,/reports/leads}'),
-    });
-    for (const [routeName, screenName] of [
-      ['Leads', 'list'],
-      ['Reports', 'reports'],
-    ]) {
-      await phone.openScreen(routeName);
-      if (state === 'error') {
-        await phone.getText('That didn’t load').waitFor();
-      }
-      await phone.captureScreen(`leads-${screenName}-${state}`);
-    }
-  });
-}
+testScreenStates(LOGINS.exhibitor, [
+  { name: 'leads-list', route: 'Leads', path: '/leads' },
+  {
+    name: 'leads-detail',
+    route: 'LeadDetail',
+    path: '/leads',
+    async getParams(server) {
+      const { call } = await server.signIn(LOGINS.exhibitor);
+      const [lead] = await call('GET /leads');
+      return { leadId: lead.id };
+    },
+  },
+  { name: 'leads-reports', route: 'Reports', path: '/reports/leads' },
+]);
+
+testScreenStates(LOGINS.attendee, [
+  { name: 'leads-card', route: 'MyQrCard', path: '/me/contact-holders' },
+]);
