@@ -95,7 +95,6 @@ test('overview, event details and categories', async ({ openPhone }) => {
 
   await phone.getField('Map coordinates').fill('Berlin');
   await phone.pressButton('Save');
-  await phone.getField('Support e-mail').scrollIntoViewIfNeeded();
   await waitUntilToastHides(phone, 'Please check what you entered.');
   await phone.captureScreen('organizer-event-invalid');
 
@@ -149,7 +148,7 @@ test('programme', async ({ server, openPhone }) => {
   await phone.pressButton('Add a speaker');
   await phone.getText('Search to find more people.').waitFor();
   await phone.captureScreen('organizer-session-picker');
-  await phone.getField('Name, e-mail, company or code').fill('nobody at all');
+  await phone.getField('Name, e-mail, company or code').fill('Ada Okoye');
   await phone.getText(/^Nobody found/).waitFor();
   await phone.captureScreen('organizer-session-picker-empty');
   await phone.getField('Name, e-mail, company or code').fill('rosa silva');

@@ -196,3 +196,25 @@ test('a withdrawal reduces the lead on the exhibitor’s phone', async ({
   await expect(staff.getText(/This person withdrew/)).toBeVisible();
   await expect(staff.getButton('Message')).toBeHidden();
 });
+
+test('a note that is being typed survives a crash', async ({
+  openPhone,
+  server,
+}) => {
+  const { id, badgeCode } = await server.findUser('Dr Maya Lind');
+  const phone = await openPhone(LOGINS.exhibitor);
+  await openLeads(phone);
+  await phone.setOnline(false);
+  await scanWithNote(phone, badgeCode, 'Half a sente');
+  await phone.waitUntilCached('Half a sente');
+
+  await phone.restart();
+  await phone.openScreen('Leads');
+  await phone.setOnline(true);
+
+  await expect
+    .poll(() => phone.account.call('GET /leads'))
+    .toContainEqual(
+      expect.objectContaining({ userId: id, note: 'Half a sente' }),
+    );
+});

@@ -106,3 +106,33 @@ test('a suspension signs the participant out at once', async ({
   await expect(desk.getButton('Lift suspension')).toBeVisible();
   await expect(phone.getButton('Send me a code')).toBeVisible();
 });
+
+test('a session saved again after a lost response exists once', async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openOrganizerScreen(openPhone, 'OrganizerSessionEditor');
+  await phone.page.route(
+    `${server.url}/organizer/sessions`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await phone.getField('Title').fill('Retry, first');
+  await phone.pressButton('Save');
+  await phone.getText(/^We can’t reach the summit/).waitFor();
+  expect(await server.findSession('Retry, first')).toBeDefined();
+
+  await phone.getField('Title').fill('Retry, second');
+  await phone.pressButton('Save');
+  await phone.getText('Session saved').waitFor();
+
+  const titles = (await phone.account.call('GET /sessions')).map(
+    ({ title }) => title,
+  );
+  expect(titles.filter(title => title.startsWith('Retry'))).toEqual([
+    'Retry, second',
+  ]);
+});

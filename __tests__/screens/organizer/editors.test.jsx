@@ -119,6 +119,27 @@ test.each([
   expect(listBodies('POST /organizer/participants')).toMatchObject([expected]);
 });
 
+test('a speaker who is not registered is added from the picker', async () => {
+  const speaker = createSample('Participant', { name: 'Ada Ek' });
+  const { listBodies } = await openAsOrganizer(
+    'OrganizerSessionEditor',
+    undefined,
+    {
+      'GET /organizer/participants': { items: [], nextCursor: null },
+      'POST /organizer/participants': speaker,
+    },
+  );
+  await pressButton('Add a speaker');
+  fireEvent.changeText(screen.getByLabelText(/^Name, e-mail/), 'Ada Ek');
+
+  await pressButton('Add “Ada Ek”');
+
+  expect(listBodies('POST /organizer/participants')).toMatchObject([
+    { name: 'Ada Ek', role: 'speaker' },
+  ]);
+  expect(screen.getByLabelText('Remove Ada Ek')).toBeOnTheScreen();
+});
+
 test('a programme search leads to matches on the other day', async () => {
   const session = createSample('Session', { title: 'Sleep lab', day: 2 });
   await openAsOrganizer('OrganizerProgramme', undefined, {

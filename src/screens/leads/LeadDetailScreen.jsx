@@ -7,17 +7,18 @@ import {
   EmptyState,
   Header,
   IconButton,
-  ListSkeleton,
   Notice,
   QueryView,
   Row,
   ScrollScreen,
+  Skeleton,
+  SkeletonBlock,
 } from '../../components';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLeadDraft } from '../../hooks/useLeadDraft';
 import { useDeleteLead, useLeadEntries } from '../../hooks/useLeads';
-import { tones } from '../../theme';
+import { radii, tones } from '../../theme';
 import { LeadEditor } from './components/LeadEditor';
 import { LeadFacts } from './components/LeadFacts';
 import { LeadIdentity } from './components/LeadIdentity';
@@ -44,7 +45,7 @@ export function LeadDetailScreen({ navigation, route }) {
   }
   return (
     <ScrollScreen header={<Header title={t('leads.detail.title')} />}>
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView query={query} skeleton={<LeadSkeleton />}>
         {() => (
           <EmptyState
             icon="trash-outline"
@@ -58,6 +59,16 @@ export function LeadDetailScreen({ navigation, route }) {
         )}
       </QueryView>
     </ScrollScreen>
+  );
+}
+
+function LeadSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={150} radius={radii.card} />
+      <SkeletonBlock height={270} radius={radii.card} />
+      <SkeletonBlock height={130} radius={radii.card} />
+    </Skeleton>
   );
 }
 
@@ -117,6 +128,7 @@ function LeadDetail({ entry, isDeleted, navigation }) {
           }
         />
       }
+      offlineMessage={t('leads.detail.offline')}
       footer={
         <Row>
           {entry.userId && !isDeleted && (

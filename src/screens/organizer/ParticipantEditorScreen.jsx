@@ -15,6 +15,7 @@ import { pickChangedFields } from '../../utils/pickChangedFields';
 import { ROLES } from '../../utils/roles';
 import { EditorScreen } from './components/EditorScreen';
 import { FormChoiceField } from './components/FormChoiceField';
+import { FormSkeleton } from './components/FormSkeleton';
 import { ItemQueryScreen } from './components/ItemQueryScreen';
 
 /** Edits the registration of `userId`, or adds a walk-in whose name or e-mail is `searchText`. */
@@ -28,7 +29,11 @@ export function ParticipantEditorScreen({ route }) {
     />
   );
   return userId && !query.data ? (
-    <ItemQueryScreen header={header} query={query} />
+    <ItemQueryScreen
+      header={header}
+      query={query}
+      skeleton={<FormSkeleton />}
+    />
   ) : (
     <ParticipantEditor
       header={header}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   AppText,
@@ -10,6 +11,7 @@ import {
   PersonCard,
   ProgressBar,
   QueryView,
+  Row,
   Screen,
   Tag,
 } from '../../components';
@@ -17,7 +19,7 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { useEventTime } from '../../hooks/useEvent';
 import { useReleaseSeat, useRoster } from '../../hooks/useOrganizer';
 import { useSession } from '../../hooks/useProgramme';
-import { colors, tones } from '../../theme';
+import { colors, spacing, tones } from '../../theme';
 import { joinDetails } from '../../utils/text';
 
 export function RosterScreen({ route }) {
@@ -43,12 +45,10 @@ export function RosterScreen({ route }) {
   }
 
   function renderPerson({ item: person }) {
-    const trailing = person.position ? (
-      <Tag
-        tone={tones.pending}
-        label={t('organizer.roster.position', { position: person.position })}
-      />
-    ) : (
+    if (person.position) {
+      return <WaitingPersonCard person={person} />;
+    }
+    const releaseButton = (
       <Button
         variant="dangerText"
         isCompact
@@ -58,7 +58,9 @@ export function RosterScreen({ route }) {
         onPress={() => confirmRelease(person)}
       />
     );
-    return <PersonCard person={person} avatarSize={40} trailing={trailing} />;
+    return (
+      <PersonCard person={person} avatarSize={40} trailing={releaseButton} />
+    );
   }
 
   return (
@@ -92,6 +94,20 @@ export function RosterScreen({ route }) {
   );
 }
 
+function WaitingPersonCard({ person }) {
+  const { t } = useTranslation();
+  return (
+    <PersonCard person={person} avatarSize={40}>
+      <Row style={styles.position}>
+        <Tag
+          tone={tones.pending}
+          label={t('organizer.roster.position', { position: person.position })}
+        />
+      </Row>
+    </PersonCard>
+  );
+}
+
 function RosterSummary({ session, roster }) {
   const { t } = useTranslation();
   const { formatInterval } = useEventTime();
@@ -102,7 +118,7 @@ function RosterSummary({ session, roster }) {
       <AppText variant="secondary" color={colors.onAccent}>
         {joinDetails(formatInterval(session), session.room)}
       </AppText>
-      <AppText variant="header" color={colors.onAccent}>
+      <AppText variant="header" color={colors.onAccent} numberOfLines={3}>
         {session.title}
       </AppText>
       <ProgressBar
@@ -119,3 +135,7 @@ function RosterSummary({ session, roster }) {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  position: { marginTop: spacing.xs },
+});

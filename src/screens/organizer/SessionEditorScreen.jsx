@@ -18,6 +18,7 @@ import {
   getSessionValues,
 } from '../../utils/sessionForm';
 import { EditorScreen } from './components/EditorScreen';
+import { FormSkeleton } from './components/FormSkeleton';
 import { ItemQueryScreen } from './components/ItemQueryScreen';
 import { RosterRow, SessionActions } from './components/SessionActions';
 import { SessionFields } from './components/SessionFields';
@@ -33,7 +34,11 @@ export function SessionEditorScreen({ route }) {
     />
   );
   return sessionId && !query.data ? (
-    <ItemQueryScreen header={header} query={query} />
+    <ItemQueryScreen
+      header={header}
+      query={query}
+      skeleton={<FormSkeleton />}
+    />
   ) : (
     <SessionEditor
       key={sessionId}

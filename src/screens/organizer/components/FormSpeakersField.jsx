@@ -48,6 +48,7 @@ export function FormSpeakersField({ control, name, label }) {
       />
       {isPicking && (
         <ParticipantPicker
+          canAddSpeaker
           title={t('organizer.session.addSpeaker')}
           excludedIds={speakers.map(speaker => speaker.id)}
           onSelect={person => field.onChange([...speakers, person])}

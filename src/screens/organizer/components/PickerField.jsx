@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
     paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.controlBorder,
