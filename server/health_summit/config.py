@@ -9,6 +9,7 @@ from jwt import Key
 from redis import BlockingConnectionPool
 from sqlalchemy import make_url
 
+from health_summit.core.connection_pool import FifoQueuePool
 from health_summit.core.rate_limit_storage import STORAGE_SCHEME
 
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MAIL_SERVER", "MAIL_SENDER")
@@ -51,9 +52,9 @@ def build_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "OPENAPI_VERSION": "3.1.0",
         "SQLALCHEMY_DATABASE_URI": database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
+            "poolclass": FifoQueuePool,
             # A running job holds two connections.
             "pool_size": read_integer(environment, "DATABASE_POOL_SIZE", default=10, minimum=2),
-            "max_overflow": 0,
             "hide_parameters": True,
             "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10},
         },
