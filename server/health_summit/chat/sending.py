@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from limits import parse
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy import text as parse_sql
 from sqlalchemy.exc import IntegrityError
 
@@ -13,7 +13,6 @@ from health_summit.chat.models import Conversation, ConversationType, Message
 from health_summit.chat.permissions import require_direct_message_permission
 from health_summit.chat.publishing import emit_messages
 from health_summit.core.clock import get_now
-from health_summit.core.transaction import use_autocommit
 from health_summit.errors import ApiError, ConflictError
 from health_summit.extensions import db, limiter
 
@@ -22,6 +21,7 @@ SEND_LIMITS = {
     ConversationType.DIRECT: parse("60 per minute"),
 }
 
+MESSAGE_QUERY = select(Message).where(Message.id == bindparam("message_id"))
 # Advances the conversation's counters, marks it read by the author and inserts the message.
 APPEND_MESSAGE = select(Message).from_statement(
     parse_sql("""
@@ -48,9 +48,12 @@ class SendRateError(ApiError):
 
 
 def send_message(author: User, message_id: UUID, conversation_id: UUID, text: str) -> Message:
-    """Store and emit a message. A repeated `message_id` returns the stored message."""
+    """Store and emit a message. A repeated `message_id` returns the stored message.
+
+    Requires autocommit.
+    """
     conversation = get_conversation(author, conversation_id)
-    if stored_message := db.session.get(Message, message_id):
+    if stored_message := db.session.scalar(MESSAGE_QUERY, {"message_id": message_id}):
         return require_retry(stored_message, author, conversation)
     if recipient := find_other_user(author, conversation):
         require_direct_message_permission(author, recipient)
@@ -80,13 +83,11 @@ def require_send_rate(author: User, conversation_type: ConversationType) -> None
 
 
 def append_message(author: User, message_id: UUID, conversation_id: UUID, text: str) -> Message:
-    """Store a message in a transaction of its own, which ends the caller's.
+    """Store a message with one statement.
 
     All senders to General wait for one row lock. In autocommit mode PostgreSQL releases it by
     itself; otherwise a worker would hold it for as long as a broadcast delays its COMMIT.
     """
-    db.session.commit()
-    use_autocommit()
     values = {
         "id": message_id,
         "conversation_id": conversation_id,

@@ -61,7 +61,7 @@ def list_moderator_ids(poll_id: UUID) -> list[UUID]:
         .join(Poll, Poll.session_id == SessionSpeaker.session_id)
         .where(Poll.id == poll_id)
     )
-    return list(db.session.scalars(organizer_ids.union(speaker_ids)))
+    return sorted(db.session.scalars(organizer_ids.union(speaker_ids)))
 
 
 def emit_results(poll_ids: set[UUID]) -> None:

@@ -9,7 +9,7 @@ from marshmallow import Schema, ValidationError
 
 from health_summit.accounts.access import authenticate_token, get_token_owner_id
 from health_summit.accounts.tokens import decode_token_id
-from health_summit.core.transaction import open_transaction
+from health_summit.core.transaction import open_transaction, use_autocommit
 from health_summit.errors import ApiError, InvalidInputError, UnauthorizedError, flatten_messages
 from health_summit.extensions import socketio
 from health_summit.realtime.emit import GENERAL_ROOM, get_token_room, get_user_room
@@ -33,10 +33,10 @@ def accept_connection(auth: object = None) -> None:
 
 
 def handle_event(event_name: str, schema: type[Schema]) -> Callable[[EventHandler], EventHandler]:
-    """Register a handler that is authenticated, validated and committed like a route.
+    """Register a handler that is authenticated and validated like a route.
 
-    The acknowledgement is `{data}` with the handler's result, or `{error}` with the error body
-    and its HTTP `status`.
+    It runs in autocommit, so it must not rely on row locks or write in several statements. The
+    acknowledgement is `{data}` with its result, or `{error}` with the error body and HTTP `status`.
     """
     payload_schema = schema()
 
@@ -45,6 +45,7 @@ def handle_event(event_name: str, schema: type[Schema]) -> Callable[[EventHandle
         def dispatch_event(payload: Any = None, *_extra_arguments: object) -> dict[str, Any]:
             try:
                 with open_transaction():
+                    use_autocommit()
                     authenticate_token(session["token_id"])
                     return {"data": handler(load_payload(payload_schema, payload))}
             except ApiError as error:

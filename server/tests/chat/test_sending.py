@@ -6,7 +6,7 @@ import pytest
 
 from health_summit.chat.models import GENERAL_CONVERSATION_ID, Message
 from health_summit.chat.sending import send_message
-from health_summit.core.transaction import open_transaction
+from health_summit.core.transaction import open_transaction, use_autocommit
 from health_summit.extensions import db
 from tests.support.database import count_rows, run_concurrently
 from tests.support.factories import UserFactory
@@ -14,6 +14,7 @@ from tests.support.factories import UserFactory
 
 def send_in_transaction(app, user, message_id):
     with app.app_context(), open_transaction():
+        use_autocommit()
         author = db.session.merge(user)
         return send_message(author, message_id, GENERAL_CONVERSATION_ID, "Hello").sequence
 

@@ -1,6 +1,6 @@
 from tests.support.polling import wait_until
 
 
-def wait_until_idle(coalescer):
-    """Block until `coalescer` has published every change."""
-    wait_until(lambda: not coalescer.is_running)
+def wait_until_idle(batcher):
+    """Block until `batcher` has flushed every item."""
+    wait_until(lambda: not batcher.is_running)
