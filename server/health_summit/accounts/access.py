@@ -1,11 +1,11 @@
 """Authentication and route-level authorization. Access is denied by default."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from flask import current_app, g, request
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, Executable, bindparam, select
 
 from health_summit.accounts.models import IS_ACTIVE_USER, AccessToken, User
 from health_summit.accounts.tokens import decode_token_id
@@ -37,7 +37,8 @@ def prefetch_value(expression: ColumnElement[Any]) -> Callable[[ViewT], ViewT]:
     """Select `expression` with the token check, so that a view can answer after one query.
 
     `expression` may use `User` and bind the view's arguments. The view reads the result with
-    `get_prefetched_value`; the user is loaded only on demand. Apply it below the route decorator.
+    `get_prefetched_value`; the user is loaded only on demand. A view that writes runs in
+    autocommit. Apply it below the route decorator.
     """
 
     def mark_view(view: ViewT) -> ViewT:
@@ -57,17 +58,25 @@ def authorize_request() -> None:
     token_id = decode_token_id(request.headers.get("Authorization", "").removeprefix("Bearer "))
     g.current_token_id = token_id
     if hasattr(view, "prefetch_query"):
-        parameters = {"token_id": token_id, **(request.view_args or {})}
-        row = fetch_without_session(view.prefetch_query, parameters)
-        if row is None:
-            raise RevokedTokenError
-        _user_id, g.prefetched_value = row
+        run_prefetch_query(view.prefetch_query, {"token_id": token_id, **(request.view_args or {})})
     else:
         if request.method == "GET":
             use_autocommit()
         authenticate_token(token_id)
     if request.path.startswith(ORGANIZER_PATH_PREFIX) and not get_current_user().is_organizer:
         raise ForbiddenError("organizer_only", "This route requires the organizer role.")
+
+
+def run_prefetch_query(query: Executable, parameters: Mapping[str, Any]) -> None:
+    if request.method == "GET":
+        row = fetch_without_session(query, parameters)
+    else:
+        # The session keeps its connection, so a write does not queue behind later requests.
+        use_autocommit()
+        row = db.session.connection().execute(query, parameters).first()
+    if row is None:
+        raise RevokedTokenError
+    g.current_user_id, g.prefetched_value = row
 
 
 def get_token_owner_id(token_id: UUID) -> UUID:
@@ -89,6 +98,10 @@ def authenticate_token(token_id: UUID) -> User:
 
 def get_current_user() -> User:
     return cast(User, g.get("current_user") or authenticate_token(get_current_token_id()))
+
+
+def get_current_user_id() -> UUID:
+    return cast(UUID, g.get("current_user_id") or get_current_user().id)
 
 
 def get_prefetched_value() -> Any:

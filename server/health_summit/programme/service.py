@@ -9,7 +9,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload, selectinload
 
 from health_summit.accounts.models import User
-from health_summit.core.clock import get_now
 from health_summit.core.queries import execute_write
 from health_summit.errors import NotFoundError
 from health_summit.extensions import db
@@ -24,15 +23,7 @@ SESSION_WITH_SPEAKERS_QUERY = (
 STARS_QUERY = select(ScheduleItem.session_id, ScheduleItem.added_at).filter_by(
     user_id=bindparam("user_id")
 )
-INSERT_STAR = (
-    insert(ScheduleItem)
-    .values(
-        user_id=bindparam("user_id"),
-        session_id=bindparam("session_id"),
-        added_at=bindparam("now", callable_=get_now),
-    )
-    .on_conflict_do_nothing()
-)
+INSERT_STAR = insert(ScheduleItem).on_conflict_do_nothing()
 DELETE_STAR = delete(ScheduleItem).filter_by(
     user_id=bindparam("user_id"), session_id=bindparam("session_id")
 )

@@ -3,7 +3,12 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
-from health_summit.accounts.access import get_current_user, get_prefetched_value, prefetch_value
+from health_summit.accounts.access import (
+    get_current_user,
+    get_current_user_id,
+    get_prefetched_value,
+    prefetch_value,
+)
 from health_summit.workshops import service
 from health_summit.workshops.models import Reservation
 from health_summit.workshops.schemas import ReservationSchema, SeatCountSchema
@@ -27,7 +32,7 @@ def reserve_seat(session_id: UUID) -> Reservation:
     # A rush for a workshop's seats consists mostly of these refusals.
     if get_prefetched_value():
         raise WorkshopFullError
-    return service.reserve_seat(get_current_user(), session_id)
+    return service.reserve_seat(get_current_user_id(), session_id)
 
 
 @blueprint.delete("/sessions/<uuid:session_id>/reservation")

@@ -1,20 +1,19 @@
-"""Seat primitives. Every function that writes requires the lock from `lock_seats`."""
+"""Seat primitives, and the lock that serializes seat changes."""
 
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import and_, bindparam, delete, func, select, update
+from sqlalchemy import and_, bindparam, func, select, text
 from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.orm import joinedload
-from sqlalchemy.orm.attributes import set_committed_value
+from sqlalchemy.orm.util import identity_key
 
 from health_summit.core.queries import execute_write
 from health_summit.errors import ConflictError, NotFoundError
 from health_summit.extensions import db
 from health_summit.programme.models import Session
-from health_summit.programme.service import INSERT_STAR
-from health_summit.workshops.models import Reservation, ReservationStatus, WaitlistEntry
+from health_summit.workshops.models import Reservation, ReservationStatus
 
 SEATS_LOCK_KEY = 1
 IS_CONFIRMED = Reservation.status == ReservationStatus.CONFIRMED
@@ -22,6 +21,7 @@ IS_USER_SEAT = and_(Reservation.user_id == bindparam("user_id"), IS_CONFIRMED)
 OVERLAPS_SESSION = Reservation.during.overlaps(func.tstzrange(Session.start, Session.end))
 
 LOCK_QUERY = select(func.pg_advisory_xact_lock(SEATS_LOCK_KEY))
+SHARED_LOCK_QUERY = select(func.pg_advisory_xact_lock_shared(SEATS_LOCK_KEY))
 USER_SEATS_QUERY = select(Reservation).where(IS_USER_SEAT)
 SEAT_QUERY = USER_SEATS_QUERY.where(Reservation.session_id == bindparam("session_id"))
 SESSION_AND_SEAT_QUERY = (
@@ -29,19 +29,39 @@ SESSION_AND_SEAT_QUERY = (
     .outerjoin_from(Session, Reservation, and_(IS_USER_SEAT, OVERLAPS_SESSION))
     .where(Session.id == bindparam("session_id"))
     .limit(1)
+    .execution_options(populate_existing=True)
 )
 RESERVED_SESSION_IDS_QUERY = USER_SEATS_QUERY.with_only_columns(Reservation.session_id)
-DELETE_WAITLIST_ENTRY = delete(WaitlistEntry).filter_by(
-    user_id=bindparam("user_id"), session_id=bindparam("session_id")
+# Takes the lock itself. In autocommit, PostgreSQL then holds it for no round trip.
+TAKE_SEAT = select(Reservation).from_statement(
+    text(f"""
+        WITH workshop AS (
+            UPDATE sessions SET reserved_count = reserved_count + 1
+            WHERE (SELECT true FROM pg_advisory_xact_lock({SEATS_LOCK_KEY}))
+                AND id = :session_id AND reserved_count < capacity
+                AND status = 'scheduled' AND start > :now
+            RETURNING id, tstzrange(start, "end") AS during
+        ), star AS (
+            INSERT INTO schedule_items (user_id, session_id, added_at)
+            SELECT :user_id, id, :now FROM workshop
+            ON CONFLICT DO NOTHING
+        ), waitlist_entry AS (
+            DELETE FROM waitlist_entries USING workshop
+            WHERE user_id = :user_id AND session_id = workshop.id
+        )
+        INSERT INTO reservations (id, user_id, session_id, status, during, created_at)
+        SELECT :id, :user_id, id, 'confirmed', during, :now FROM workshop
+        RETURNING *
+    """)
 )
-# One statement, because every round trip prolongs the lock.
-TAKE_SEAT = (
-    update(Session)
-    .where(Session.id == bindparam("session_id"), Session.reserved_count < Session.capacity)
-    .values(reserved_count=Session.reserved_count + 1)
-    .add_cte(DELETE_WAITLIST_ENTRY.cte(), INSERT_STAR.cte())
-    .returning(Session.reserved_count)
-)
+FREE_SEAT = text("""
+    WITH seat AS (
+        UPDATE reservations SET status = 'cancelled'
+        WHERE user_id = :user_id AND session_id = :session_id AND status = 'confirmed'
+        RETURNING session_id
+    )
+    UPDATE sessions SET reserved_count = reserved_count - 1 FROM seat WHERE id = seat.session_id
+""")
 
 
 class WorkshopFullError(ConflictError):
@@ -49,13 +69,14 @@ class WorkshopFullError(ConflictError):
         super().__init__("workshop_full", "Full")
 
 
-def lock_seats() -> None:
+def lock_seats(*, shared: bool = False) -> None:
     """Serialize all seat changes until the transaction ends, and expire rows read before.
 
     One lock covers every workshop, because a freed seat can promote a user in another workshop.
+    A `shared` lock only keeps seats from changing, which is all that a waitlist change needs.
     """
     db.session.flush()
-    db.session.execute(LOCK_QUERY)
+    db.session.execute(SHARED_LOCK_QUERY if shared else LOCK_QUERY)
     for row in db.session.identity_map.values():
         if isinstance(row, Session | Reservation):
             db.session.expire(row)
@@ -96,19 +117,25 @@ def list_reserved_session_ids(user_id: UUID) -> Sequence[UUID]:
     return db.session.scalars(RESERVED_SESSION_IDS_QUERY, {"user_id": user_id}).all()
 
 
-def allocate_seat(user_id: UUID, session: Session) -> Reservation:
-    """Give `user_id` a seat in `session`, star it, and remove them from its waitlist."""
-    reserved_count = execute_write(TAKE_SEAT, user_id=user_id, session_id=session.id).scalar()
-    if reserved_count is None:
-        raise WorkshopFullError
-    set_committed_value(session, "reserved_count", reserved_count)
-    reservation = Reservation(user_id=user_id, session=session, during=get_interval(session))
-    db.session.add(reservation)
-    db.session.flush()
+def allocate_seat(user_id: UUID, session_id: UUID, now: datetime) -> Reservation | None:
+    """Give `user_id` a seat in `session_id`, star it, and remove them from its waitlist.
+
+    Returns None if the workshop is full, cancelled or has started at `now`. Raises
+    `IntegrityError` if the user holds a seat at that time.
+    """
+    parameters = {"id": uuid4(), "user_id": user_id, "session_id": session_id, "now": now}
+    reservation: Reservation | None = db.session.scalar(TAKE_SEAT, parameters)
+    expire_reserved_count(session_id)
     return reservation
 
 
-def deallocate_seat(reservation: Reservation) -> None:
-    reservation.status = ReservationStatus.CANCELLED
-    reservation.session.reserved_count -= 1
-    db.session.flush()
+def deallocate_seat(user_id: UUID, session_id: UUID) -> bool:
+    """Cancel the seat of `user_id`, and return whether there was one. Requires `lock_seats`."""
+    was_held = execute_write(FREE_SEAT, user_id=user_id, session_id=session_id).rowcount > 0
+    expire_reserved_count(session_id)
+    return was_held
+
+
+def expire_reserved_count(session_id: UUID) -> None:
+    if session := db.session.identity_map.get(identity_key(Session, session_id)):
+        db.session.expire(session, ["reserved_count"])

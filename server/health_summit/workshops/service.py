@@ -1,15 +1,18 @@
 """Reserving, cancelling and queueing for workshop seats."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy import Row, bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
 
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import execute_write, get_or_raise
+from health_summit.core.queries import execute_write
+from health_summit.core.transaction import commit_transaction
 from health_summit.errors import ConflictError
 from health_summit.extensions import db
 from health_summit.notifications.models import NotificationKind
@@ -33,47 +36,58 @@ IS_FULL_FOR_USER = exists().where(
     .correlate(Session, User),
 )
 JOIN_WAITLIST = insert(WaitlistEntry).on_conflict_do_nothing()
+LEAVE_WAITLIST = (
+    delete(WaitlistEntry)
+    .filter_by(user_id=bindparam("user_id"), session_id=bindparam("session_id"))
+    .returning(WaitlistEntry.id)
+)
 
 
 def list_seat_counts() -> Sequence[Row[UUID, int]]:
     return db.session.execute(SEAT_COUNTS_QUERY).all()
 
 
-def reserve_seat(user: User, session_id: UUID) -> Reservation:
-    """Return the confirmed reservation of `user` in `session_id`, creating it if necessary."""
-    session, held_seat = seats.get_session_and_seat(user.id, session_id)
-    # A full workshop is refused without the lock, so a rush for its seats forms no queue.
-    if seats.has_free_seat(session):
-        seats.lock_seats()
-        session, held_seat = seats.get_session_and_seat(user.id, session_id)
-    if held_seat and held_seat.session_id == session_id:
-        return held_seat
+def reserve_seat(user_id: UUID, session_id: UUID) -> Reservation:
+    """Return the confirmed reservation of `user_id` in `session_id`, creating it if necessary.
+
+    Requires autocommit. If a concurrent change defeats the allocation, the checks run again.
+    """
+    while True:
+        session, held_seat = seats.get_session_and_seat(user_id, session_id)
+        if held_seat and held_seat.session_id == session_id:
+            return held_seat
+        require_reservable(session, held_seat)
+        with suppress(IntegrityError):
+            if reservation := seats.allocate_seat(user_id, session_id, get_now()):
+                return reservation
+
+
+def require_reservable(session: Session, overlapping_seat: Reservation | None) -> None:
     require_open_workshop(session)
     if not seats.has_free_seat(session):
         raise seats.WorkshopFullError
-    if held_seat:
+    if overlapping_seat:
         raise ConflictError(
             "workshop_overlap",
-            f"The user holds a seat in the overlapping session {held_seat.session_id}.",
-            details={"title": held_seat.session.title},
+            f"The user holds a seat in the overlapping session {overlapping_seat.session_id}.",
+            details={"title": overlapping_seat.session.title},
         )
-    return seats.allocate_seat(user.id, session)
 
 
 def cancel_reservation(user: User, session_id: UUID) -> None:
-    seats.lock_seats()
-    session = get_or_raise(Session, session_id)
-    if reservation := seats.find_reservation(user.id, session_id):
+    session, held_seat = seats.get_session_and_seat(user.id, session_id)
+    if held_seat and held_seat.session_id == session_id:
         if session.start <= get_now():
             raise ConflictError("cancellation_closed", "The workshop has started.")
-        release_reservation(reservation)
+        seats.lock_seats()
+        release_reservation(user.id, session_id)
 
 
 def release_seat(session_id: UUID, user_id: UUID) -> None:
     """Release the seat of `user_id` on an organizer's behalf, and notify the user."""
     seats.lock_seats()
     if reservation := seats.find_reservation(user_id, session_id):
-        release_reservation(reservation)
+        release_reservation(user_id, session_id)
         emit_schedule_change(user_id)
         notify_users(
             [reservation.user],
@@ -85,26 +99,31 @@ def release_seat(session_id: UUID, user_id: UUID) -> None:
         )
 
 
-def release_reservation(reservation: Reservation) -> None:
-    seats.deallocate_seat(reservation)
-    remove_schedule_item(reservation.user_id, reservation.session_id)
-    waitlist.promote_waiting_users()
+def release_reservation(user_id: UUID, session_id: UUID) -> None:
+    if seats.deallocate_seat(user_id, session_id):
+        remove_schedule_item(user_id, session_id)
+        waitlist.promote_waiting_users()
 
 
 def join_waitlist(user: User, session_id: UUID) -> None:
     """Queue `user` for `session_id`. If a seat is free meanwhile, they get it at once."""
-    seats.lock_seats()
-    require_open_workshop(get_or_raise(Session, session_id))
-    if seats.find_reservation(user.id, session_id):
+    seats.lock_seats(shared=True)
+    session, held_seat = seats.get_session_and_seat(user.id, session_id)
+    require_open_workshop(session)
+    if held_seat and held_seat.session_id == session_id:
         return
     execute_write(JOIN_WAITLIST, user_id=user.id, session_id=session_id)
-    waitlist.promote_waiting_users()
+    if seats.has_free_seat(session):
+        # Releases the shared lock, as two holders that both upgraded it would deadlock.
+        commit_transaction()
+        seats.lock_seats()
+        waitlist.promote_waiting_users()
 
 
 def leave_waitlist(user: User, session_id: UUID) -> None:
-    seats.lock_seats()
-    execute_write(seats.DELETE_WAITLIST_ENTRY, user_id=user.id, session_id=session_id)
-    waitlist.emit_position_change(session_id)
+    seats.lock_seats(shared=True)
+    if entry_id := execute_write(LEAVE_WAITLIST, user_id=user.id, session_id=session_id).scalar():
+        waitlist.emit_position_change(session_id, entry_id)
 
 
 def require_open_workshop(session: Session) -> None:
@@ -120,10 +139,10 @@ def require_open_workshop(session: Session) -> None:
 def release_future_seats(user: User) -> None:
     seats.lock_seats()
     db.session.execute(delete(WaitlistEntry).filter_by(user_id=user.id))
-    future_reservations = db.session.scalars(
-        select(Reservation)
-        .join(Session)
+    future_session_ids = db.session.scalars(
+        select(Session.id)
+        .join(Reservation)
         .where(Reservation.user_id == user.id, seats.IS_CONFIRMED, Session.start > get_now())
     ).all()
-    for reservation in future_reservations:
-        release_reservation(reservation)
+    for session_id in future_session_ids:
+        release_reservation(user.id, session_id)

@@ -23,7 +23,9 @@ POSITIONS_QUERY = (
     .where(WaitlistEntry.user_id == bindparam("user_id"), entry_ahead.id <= WaitlistEntry.id)
     .group_by(WaitlistEntry.session_id)
 )
-WAITING_USER_IDS_QUERY = select(WaitlistEntry.user_id).filter_by(session_id=bindparam("session_id"))
+WAITING_USER_IDS_QUERY = select(WaitlistEntry.user_id).where(
+    WaitlistEntry.session_id == bindparam("session_id"), WaitlistEntry.id > bindparam("entry_id")
+)
 HAS_OVERLAPPING_SEAT = exists().where(
     Reservation.user_id == WaitlistEntry.user_id,
     seats.OVERLAPS_SESSION,
@@ -60,8 +62,10 @@ def list_waiting_users(session_id: UUID) -> Sequence[User]:
     ).all()
 
 
-def emit_position_change(session_id: UUID) -> None:
-    emit_schedule_change(*db.session.scalars(WAITING_USER_IDS_QUERY, {"session_id": session_id}))
+def emit_position_change(session_id: UUID, after_entry_id: int = 0) -> None:
+    """Tell the users who wait for `session_id` behind `after_entry_id` that they moved."""
+    parameters = {"session_id": session_id, "entry_id": after_entry_id}
+    emit_schedule_change(*db.session.scalars(WAITING_USER_IDS_QUERY, parameters))
 
 
 def promote_waiting_users() -> None:
@@ -70,10 +74,11 @@ def promote_waiting_users() -> None:
     Requires the lock from `seats.lock_seats`. All workshops are considered, because a user who
     loses one seat can become eligible for an overlapping one.
     """
-    while promotion := db.session.execute(NEXT_PROMOTION_QUERY, {"now": get_now()}).first():
+    now = get_now()
+    while promotion := db.session.execute(NEXT_PROMOTION_QUERY, {"now": now}).first():
         user, session = promotion
         emit_position_change(session.id)
-        seats.allocate_seat(user.id, session)
+        seats.allocate_seat(user.id, session.id, now)
         notify_users(
             [user],
             NotificationKind.SEAT,

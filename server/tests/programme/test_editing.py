@@ -8,7 +8,7 @@ from tests.support.clients import get_error
 from tests.support.clock import get_event_time
 from tests.support.database import reload_row
 from tests.support.factories import SessionFactory, UserFactory, WorkshopFactory
-from tests.workshops.helpers import create_clients, has_seat, reserve_seat
+from tests.workshops.helpers import count_seat_locks, create_clients, has_seat, reserve_seat
 
 pytestmark = pytest.mark.usefixtures("event")
 
@@ -24,6 +24,13 @@ def get_refusal(session, changes):
     with pytest.raises(ApiError) as raised:
         apply_changes(session, changes)
     return raised.value.body
+
+
+@pytest.mark.parametrize(("factory", "lock_count"), [(SessionFactory, 0), (WorkshopFactory, 1)])
+def test_only_a_workshop_is_changed_under_the_seat_lock(factory, lock_count):
+    update_session(factory(), {"title": "Sleep"})
+
+    assert count_seat_locks(granted=True) == lock_count
 
 
 def test_each_affected_user_gets_one_mail(outbox):

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
@@ -11,7 +12,14 @@ from tests.support.clients import get_error
 from tests.support.clock import get_event_time
 from tests.support.database import count_rows, reload_row, run_concurrently
 from tests.support.factories import SessionFactory, WorkshopFactory
-from tests.workshops.helpers import cancel_seat, create_clients, has_seat, reserve_seat
+from tests.support.polling import wait_until
+from tests.workshops.helpers import (
+    cancel_seat,
+    count_seat_locks,
+    create_clients,
+    has_seat,
+    reserve_seat,
+)
 
 
 def test_reserving_puts_the_workshop_on_the_schedule(client):
@@ -74,6 +82,20 @@ def test_concurrent_cancellations_release_one_seat():
     )
 
     assert reload_row(workshop).reserved_count == 5
+
+
+def test_reservation_that_waited_for_the_lock_sees_a_cancellation(client):
+    workshop = WorkshopFactory()
+    path = f"/sessions/{workshop.id}/reservation"
+    seats.lock_seats()
+
+    with ThreadPoolExecutor(1) as executor:
+        response = executor.submit(client.post, path)
+        wait_until(lambda: count_seat_locks(granted=False))
+        workshop.status = SessionStatus.CANCELLED
+        db.session.commit()
+
+    assert get_error(response.result()) == (409, "session_cancelled")
 
 
 def test_overlap_error_names_the_other_workshop(client):

@@ -19,7 +19,7 @@ USER_COUNT = 4
 START_TIMES = ("11:00", "11:30", "12:00")
 
 OPERATIONS = {
-    "reserve": lambda user, workshop, _capacity: service.reserve_seat(user, workshop.id),
+    "reserve": lambda user, workshop, _capacity: service.reserve_seat(user.id, workshop.id),
     "cancel": lambda user, workshop, _capacity: service.cancel_reservation(user, workshop.id),
     "join": lambda user, workshop, _capacity: service.join_waitlist(user, workshop.id),
     "leave": lambda user, workshop, _capacity: service.leave_waitlist(user, workshop.id),

@@ -1,9 +1,12 @@
+from functools import partial
+
 import pytest
 
 from health_summit.accounts.signals import user_deleting
 from health_summit.core.transaction import open_transaction
 from health_summit.programme.editing import update_session
 from health_summit.workshops.service import release_seat
+from tests.support.database import reload_row, run_concurrently
 from tests.support.factories import WorkshopFactory
 from tests.workshops.helpers import (
     cancel_seat,
@@ -42,6 +45,42 @@ def test_leaving_moves_the_next_user_up(workshop, waiting_clients):
     waiting_clients[0].delete(f"/sessions/{workshop.id}/waitlist")
 
     assert [get_positions(client) for client in waiting_clients] == [[], [1]]
+
+
+def test_leaving_tells_only_the_users_behind(workshop, waiting_clients):
+    first_client, leaving_client = waiting_clients
+    (last_client,) = create_clients(1)
+    join_waitlist(last_client, workshop)
+    sockets = [client.connect_socket() for client in (first_client, last_client)]
+
+    leaving_client.delete(f"/sessions/{workshop.id}/waitlist")
+
+    assert [socket.get_payloads("schedule:changed") for socket in sockets] == [[], [{}]]
+
+
+@pytest.mark.usefixtures("event")
+def test_concurrent_joins_fill_the_free_seats_and_queue_the_rest():
+    workshop = WorkshopFactory(capacity=3)
+    clients = create_clients(8)
+
+    run_concurrently(partial(join_waitlist, client, workshop) for client in clients)
+
+    assert sorted(map(get_positions, clients)) == [[], [], [], [1], [2], [3], [4], [5]]
+    assert reload_row(workshop).reserved_count == 3
+
+
+@pytest.mark.usefixtures("event")
+def test_freed_seat_goes_to_the_waitlist_and_not_to_a_concurrent_request():
+    for _ in range(5):
+        workshop = WorkshopFactory(capacity=1)
+        holder, waiting_client, *rivals = create_clients(8)
+        reserve_seat(holder, workshop)
+        join_waitlist(waiting_client, workshop)
+
+        requests = [partial(reserve_seat, rival, workshop) for rival in rivals]
+        run_concurrently([partial(cancel_seat, holder, workshop), *requests])
+
+        assert has_seat(waiting_client, workshop)
 
 
 @pytest.mark.parametrize(
