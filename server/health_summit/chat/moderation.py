@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import distinct, func, select, update
+from sqlalchemy import bindparam, distinct, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
@@ -16,9 +16,9 @@ from health_summit.chat.models import (
     MessageStatus,
     ReportReason,
 )
-from health_summit.chat.publishing import lock_conversation, publish_changes
+from health_summit.chat.publishing import publish_changes
 from health_summit.core.clock import get_now
-from health_summit.core.queries import get_or_raise
+from health_summit.core.queries import execute_write
 from health_summit.errors import ConflictError, NotFoundError
 from health_summit.extensions import db
 
@@ -26,6 +26,14 @@ REPORT_COUNT_TO_HIDE = 3
 MAX_QUEUE_LENGTH = 200
 
 IS_OPEN_REPORT = MessageReport.resolved_at.is_(None)
+LOCKED_MESSAGE_QUERY = (
+    select(Message, Conversation)
+    .join(Conversation)
+    .where(Message.id == bindparam("message_id"))
+    .with_for_update(of=Message, key_share=True)
+)
+INSERT_REPORT = insert(MessageReport).on_conflict_do_nothing()
+REPORT_COUNT_QUERY = select(func.count()).where(MessageReport.message_id == bindparam("message_id"))
 
 
 def count_open_reports() -> int:
@@ -74,51 +82,46 @@ def report_message(reporter: User, message_id: UUID, reason: ReportReason) -> No
         raise ConflictError("own_message", "A user cannot report their own message.")
     if message.status is MessageStatus.DELETED:
         return
-    db.session.execute(
-        insert(MessageReport)
-        .values(message_id=message_id, reporter_id=reporter.id, reason=reason)
-        .on_conflict_do_nothing()
-    )
+    execute_write(INSERT_REPORT, message_id=message_id, reporter_id=reporter.id, reason=reason)
     if message.restored_at is None and count_reports(message) >= REPORT_COUNT_TO_HIDE:
-        set_status(conversation, message, MessageStatus.HIDDEN)
+        set_status(message, MessageStatus.HIDDEN)
 
 
 def restore_message(organizer: User, message_id: UUID) -> None:
     """Close the message's reports and keep it visible, whatever reports follow."""
-    message, conversation = lock_moderated_message(organizer, message_id)
+    message = lock_moderated_message(organizer, message_id)
     if message.status is MessageStatus.DELETED:
         raise ConflictError("message_deleted", f"Message {message_id} has been deleted.")
     message.restored_at = get_now()
     resolve_reports(message)
-    set_status(conversation, message, MessageStatus.VISIBLE)
+    set_status(message, MessageStatus.VISIBLE)
 
 
 def delete_message(organizer: User, message_id: UUID) -> None:
     """Close the message's reports and erase its text. The row keeps its sequence."""
-    message, conversation = lock_moderated_message(organizer, message_id)
+    message = lock_moderated_message(organizer, message_id)
     message.text = ""
     resolve_reports(message)
-    set_status(conversation, message, MessageStatus.DELETED)
+    set_status(message, MessageStatus.DELETED)
 
 
 def lock_message(message_id: UUID) -> tuple[Message, Conversation]:
-    message = get_or_raise(Message, message_id)
-    conversation = lock_conversation(message.conversation_id)
-    db.session.refresh(message)
-    return message, conversation
+    row = db.session.execute(LOCKED_MESSAGE_QUERY, {"message_id": message_id}).first()
+    if row is None:
+        raise NotFoundError("Message")
+    return row.Message, row.Conversation
 
 
-def lock_moderated_message(organizer: User, message_id: UUID) -> tuple[Message, Conversation]:
-    """Like `lock_message`. Another pair's direct message is found only if it was reported."""
+def lock_moderated_message(organizer: User, message_id: UUID) -> Message:
+    """Lock a message. Another pair's direct message is found only if it was reported."""
     message, conversation = lock_message(message_id)
     if not can_read(organizer, conversation) and not count_reports(message):
         raise NotFoundError("Message")
-    return message, conversation
+    return message
 
 
 def count_reports(message: Message) -> int:
-    query = select(func.count()).where(MessageReport.message_id == message.id)
-    return db.session.scalars(query).one()
+    return db.session.scalars(REPORT_COUNT_QUERY, {"message_id": message.id}).one()
 
 
 def resolve_reports(message: Message) -> None:
@@ -129,7 +132,7 @@ def resolve_reports(message: Message) -> None:
     )
 
 
-def set_status(locked_conversation: Conversation, message: Message, status: MessageStatus) -> None:
+def set_status(message: Message, status: MessageStatus) -> None:
     if message.status is not status:
         message.status = status
-        publish_changes(locked_conversation, [message])
+        publish_changes(message.conversation_id, [message])

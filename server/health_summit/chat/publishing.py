@@ -15,16 +15,15 @@ def emit_messages(event_name: str, conversation: Conversation, messages: Sequenc
     emit_after_commit(event_name, payload, *rooms)
 
 
-def lock_conversation(conversation_id: UUID) -> Conversation:
-    """Lock and reload a conversation. Call it before reading a message in order to change it."""
-    return db.session.get_one(
+def publish_changes(conversation_id: UUID, locked_messages: Sequence[Message]) -> None:
+    """Give each changed message a new revision, for the catch-up, and emit `message:updated`.
+
+    Messages are locked before their conversation, whose lock every sender waits for.
+    """
+    conversation = db.session.get_one(
         Conversation, conversation_id, with_for_update={"key_share": True}, populate_existing=True
     )
-
-
-def publish_changes(locked_conversation: Conversation, messages: Sequence[Message]) -> None:
-    """Give each changed message a new revision, for the catch-up, and emit `message:updated`."""
-    for message in messages:
-        locked_conversation.revision += 1
-        message.revision = locked_conversation.revision
-    emit_messages("message:updated", locked_conversation, messages)
+    for message in locked_messages:
+        conversation.revision += 1
+        message.revision = conversation.revision
+    emit_messages("message:updated", conversation, locked_messages)
