@@ -5,13 +5,15 @@ import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, insert, select
 
 from health_summit.accounts.models import SignInCode, User
+from health_summit.accounts.tokens import delete_sign_in_codes
 from health_summit.core.clock import get_now
 from health_summit.core.hashing import compute_keyed_hash
 from health_summit.core.jobs import enqueue_after_commit
 from health_summit.core.mail import send_mail
+from health_summit.core.queries import execute_write
 from health_summit.core.transaction import commit_transaction
 from health_summit.errors import ForbiddenError, UnauthorizedError
 from health_summit.extensions import celery, db
@@ -19,10 +21,23 @@ from health_summit.extensions import celery, db
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPTS = 5
 
+USER_BY_EMAIL_QUERY = select(User).filter_by(email=bindparam("email"))
+INSERT_CODE = insert(SignInCode)
+LOCKED_VALID_CODES_QUERY = (
+    select(SignInCode)
+    .where(
+        SignInCode.user_id == bindparam("user_id"),
+        SignInCode.expires_at > bindparam("now"),
+        SignInCode.failed_attempt_count < MAX_FAILED_ATTEMPTS,
+    )
+    .order_by(SignInCode.id)
+    .with_for_update()
+)
+
 
 def get_registered_user(email: str) -> User:
     """Return the user who may sign in with `email`, or raise `ForbiddenError`."""
-    user = db.session.scalar(select(User).where(User.email == email))
+    user = db.session.scalar(USER_BY_EMAIL_QUERY, {"email": email})
     if user is None:
         raise ForbiddenError("not_registered", "Not registered for this event")
     if not user.is_active:
@@ -33,9 +48,9 @@ def get_registered_user(email: str) -> User:
 def send_sign_in_code(email: str) -> None:
     """Mail a new code to `email`. Earlier codes stay valid, because mail can arrive late."""
     user = get_registered_user(email)
-    stored = SignInCode(id=uuid4(), user_id=user.id, expires_at=get_now() + CODE_LIFETIME)
-    db.session.add(stored)
-    enqueue_after_commit(mail_sign_in_code, stored.id, email)
+    code_id = uuid4()
+    execute_write(INSERT_CODE, id=code_id, user_id=user.id, expires_at=get_now() + CODE_LIFETIME)
+    enqueue_after_commit(mail_sign_in_code, code_id, email)
 
 
 @celery.task
@@ -60,16 +75,8 @@ def mail_sign_in_code(code_id: UUID, email: str) -> None:
 def redeem_sign_in_code(email: str, code: str) -> User:
     """Return the owner of `email` if `code` is valid, and invalidate all their codes."""
     user = get_registered_user(email)
-    valid_codes = db.session.scalars(
-        select(SignInCode)
-        .where(
-            SignInCode.user_id == user.id,
-            SignInCode.expires_at > get_now(),
-            SignInCode.failed_attempt_count < MAX_FAILED_ATTEMPTS,
-        )
-        .order_by(SignInCode.id)
-        .with_for_update()
-    ).all()
+    parameters = {"user_id": user.id, "now": get_now()}
+    valid_codes = db.session.scalars(LOCKED_VALID_CODES_QUERY, parameters).all()
     if not valid_codes:
         raise UnauthorizedError("code_expired", "No valid code exists; request a new one.")
 
@@ -81,7 +88,7 @@ def redeem_sign_in_code(email: str, code: str) -> User:
         commit_transaction()
         raise UnauthorizedError("code_incorrect", "The code is incorrect.")
 
-    db.session.execute(delete(SignInCode).where(SignInCode.user_id == user.id))
+    delete_sign_in_codes(user)
     return user
 
 

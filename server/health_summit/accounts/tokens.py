@@ -7,15 +7,18 @@ from uuid import UUID, uuid4
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, bindparam, delete
 
 from health_summit.accounts.models import AccessToken, SignInCode, User
+from health_summit.core.queries import execute_write
 from health_summit.errors import UnauthorizedError
 from health_summit.extensions import db
 from health_summit.realtime.emit import emit_after_commit, get_token_room
 from health_summit.realtime.managers import REVOKED_EVENT
 
 MAX_CACHED_TOKEN_COUNT = 20_000
+
+DELETE_CODES = delete(SignInCode).filter_by(user_id=bindparam("user_id"))
 
 
 def issue_token(user: User) -> str:
@@ -49,7 +52,11 @@ def revoke_token(token_id: UUID) -> None:
 def revoke_user_access(user: User) -> None:
     """Revoke every token and unused sign-in code of `user`."""
     delete_tokens(AccessToken.user_id == user.id)
-    db.session.execute(delete(SignInCode).where(SignInCode.user_id == user.id))
+    delete_sign_in_codes(user)
+
+
+def delete_sign_in_codes(user: User) -> None:
+    execute_write(DELETE_CODES, user_id=user.id)
 
 
 def delete_tokens(condition: ColumnElement[bool]) -> None:

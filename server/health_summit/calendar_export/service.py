@@ -1,67 +1,85 @@
 """Builds the calendar. Each UID derives from a row id, so a later export updates the entry."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator
+from datetime import datetime
+from functools import lru_cache
+from typing import NamedTuple
+from uuid import UUID
 
 import icalendar
-from sqlalchemy import Row, case, or_, select
+from sqlalchemy import bindparam, select, union
 
 from health_summit.accounts.models import User
 from health_summit.core.clock import get_now
 from health_summit.event.service import get_event
 from health_summit.extensions import db
 from health_summit.meetings.models import Meeting, MeetingStatus
+from health_summit.meetings.service import IS_PARTICIPANT, OTHER_USER_ID
 from health_summit.programme.models import ScheduleItem, Session, SessionSpeaker
+
+CALENDAR_HEADER = b"BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Health Summit//Day plan//EN\r\n"
+CALENDAR_FOOTER = b"END:VCALENDAR\r\n"
+MAX_CACHED_ENTRY_COUNT = 2000
+
+PLANNED_SESSION_IDS = union(
+    select(ScheduleItem.session_id).filter_by(user_id=bindparam("user_id")),
+    select(SessionSpeaker.session_id).filter_by(user_id=bindparam("user_id")),
+)
+PLANNED_SESSIONS_QUERY = (
+    select(Session).where(Session.id.in_(PLANNED_SESSION_IDS)).order_by(Session.start)
+)
+ACCEPTED_MEETINGS_QUERY = (
+    select(Meeting, User.name)
+    .join(User, User.id == OTHER_USER_ID)
+    .where(IS_PARTICIPANT, Meeting.status == MeetingStatus.ACCEPTED)
+    .order_by(Meeting.start)
+)
+
+
+class Entry(NamedTuple):
+    row_id: UUID
+    start: datetime
+    end: datetime
+    summary: str
+    place: str
+    description: str = ""
+    is_cancelled: bool = False
 
 
 def build_calendar(user: User) -> bytes:
-    event = get_event()
-    calendar = icalendar.Calendar()
-    calendar.add("prodid", "-//Health Summit//Day plan//EN")
-    calendar.add("version", "2.0")
-    for session in list_planned_sessions(user):
-        entry = build_entry(session, session.title, [session.room, event.venue_name])
-        entry.add("description", session.description)
-        entry.add("status", "CANCELLED" if session.is_cancelled else "CONFIRMED")
-        calendar.add_component(entry)
-    for meeting, other_name in list_accepted_meetings(user):
-        summary = f"Meeting with {other_name}"
-        calendar.add_component(build_entry(meeting, summary, [meeting.place, event.venue_name]))
-    return bytes(calendar.to_ical())
+    venue_name = get_event().venue_name
+    # Whole minutes, so that users who export at the same time share the serialized sessions.
+    timestamp = get_now().replace(second=0, microsecond=0)
+    entries = [serialize_entry(entry, venue_name, timestamp) for entry in iterate_entries(user)]
+    return b"".join([CALENDAR_HEADER, *entries, CALENDAR_FOOTER])
 
 
-def build_entry(row: Session | Meeting, summary: str, location_parts: list[str]) -> icalendar.Event:
-    entry = icalendar.Event()
-    entry.add("uid", f"{row.id}@health-summit")
-    entry.add("dtstamp", get_now())
-    entry.add("dtstart", row.start)
-    entry.add("dtend", row.end)
-    entry.add("summary", summary)
-    entry.add("location", ", ".join(filter(None, location_parts)))
-    return entry
-
-
-def list_planned_sessions(user: User) -> Sequence[Session]:
-    return db.session.scalars(
-        select(Session)
-        .where(
-            or_(
-                Session.id.in_(select(ScheduleItem.session_id).filter_by(user_id=user.id)),
-                Session.id.in_(select(SessionSpeaker.session_id).filter_by(user_id=user.id)),
-            )
+def iterate_entries(user: User) -> Iterator[Entry]:
+    parameters = {"user_id": user.id}
+    for session in db.session.scalars(PLANNED_SESSIONS_QUERY, parameters).all():
+        yield Entry(
+            session.id,
+            session.start,
+            session.end,
+            session.title,
+            session.room,
+            session.description,
+            session.is_cancelled,
         )
-        .order_by(Session.start)
-    ).all()
+    for meeting, name in db.session.execute(ACCEPTED_MEETINGS_QUERY, parameters).all():
+        yield Entry(meeting.id, meeting.start, meeting.end, f"Meeting with {name}", meeting.place)
 
 
-def list_accepted_meetings(user: User) -> Sequence[Row[Meeting, str]]:
-    """Return each accepted meeting of `user` with the other person's name."""
-    other_id = case(
-        (Meeting.requester_id == user.id, Meeting.invitee_id), else_=Meeting.requester_id
-    )
-    return db.session.execute(
-        select(Meeting, User.name)
-        .join(User, User.id == other_id)
-        .where(or_(Meeting.requester_id == user.id, Meeting.invitee_id == user.id))
-        .where(Meeting.status == MeetingStatus.ACCEPTED)
-        .order_by(Meeting.start)
-    ).all()
+@lru_cache(maxsize=MAX_CACHED_ENTRY_COUNT)
+def serialize_entry(entry: Entry, venue_name: str, timestamp: datetime) -> bytes:
+    component = icalendar.Event()
+    component.add("uid", f"{entry.row_id}@health-summit")
+    component.add("dtstamp", timestamp)
+    component.add("dtstart", entry.start)
+    component.add("dtend", entry.end)
+    component.add("summary", entry.summary)
+    component.add("location", ", ".join(filter(None, [entry.place, venue_name])))
+    component.add("status", "CANCELLED" if entry.is_cancelled else "CONFIRMED")
+    if entry.description:
+        component.add("description", entry.description)
+    return bytes(component.to_ical())

@@ -3,7 +3,7 @@
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import CursorResult, Executable
+from sqlalchemy import ARRAY, ColumnElement, CursorResult, Executable, Uuid, any_, bindparam
 
 from health_summit.core.models import Base
 from health_summit.errors import NotFoundError
@@ -18,6 +18,11 @@ def get_or_raise(model: type[ModelT], row_id: UUID) -> ModelT:
     if row is None:
         raise NotFoundError(model.__name__)
     return row
+
+
+def bind_any_id(name: str) -> ColumnElement[Any]:
+    """Return `ANY(:name)` for a list of ids. Unlike with `IN`, the SQL is rendered only once."""
+    return any_(bindparam(name, type_=ARRAY(Uuid)))
 
 
 def execute_write(statement: Executable, **parameters: object) -> CursorResult[*tuple[Any, ...]]:

@@ -51,12 +51,12 @@ def share_contact(user: User, exhibitor_id: UUID) -> None:
     get_or_raise(Exhibitor, exhibitor_id)
     if user.exhibitor_id == exhibitor_id:
         raise ConflictError("own_stand", "Staff cannot leave their contact at their own stand.")
-    lead, _is_new = storage.capture_lead(
+    lead, is_new = storage.capture_lead(
         exhibitor_id, user, source=LeadSource.SELF_SHARE, captured_at=get_now()
     )
     lead.self_shared_at = get_now()
     execute_write(DELETE_WITHDRAWAL, exhibitor_id=exhibitor_id, user_id=user.id)
-    storage.publish_lead_change(lead)
+    storage.publish_lead_change(lead, is_new=is_new)
 
 
 def withdraw_contact(user: User, exhibitor_id: UUID) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, bindparam, case, cast, or_, select
+from sqlalchemy import ColumnElement, Row, bindparam, case, cast, func, or_, select
 from sqlalchemy.orm import aliased
 
 from health_summit.accounts.models import User
@@ -56,7 +56,12 @@ VISIBLE_LEADS = (
 )
 IS_OF_EXHIBITOR = VISIBLE_LEADS.c.exhibitor_id == bindparam("exhibitor_id")
 LEADS_QUERY = select(VISIBLE_LEADS).where(IS_OF_EXHIBITOR)
+STAFF_IDS_QUERY = select(User.id).filter_by(exhibitor_id=bindparam("exhibitor_id"))
 LEAD_BY_ID_QUERY = LEADS_QUERY.where(VISIBLE_LEADS.c.id == bindparam("lead_id"))
+# Also selects those who are told about a change.
+LEAD_AND_STAFF_QUERY = LEAD_BY_ID_QUERY.add_columns(
+    func.array(STAFF_IDS_QUERY.scalar_subquery()).label("staff_ids")
+)
 LEADS_JSON_QUERY = select_json_list(
     VISIBLE_LEADS, LeadSchema(), VISIBLE_LEADS.c.captured_at.desc(), VISIBLE_LEADS.c.id
 ).where(IS_OF_EXHIBITOR)

@@ -6,11 +6,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import RetiredBadgeCode, User
 from health_summit.core.clock import get_now
+from health_summit.core.queries import execute_write
 from health_summit.errors import ConflictError, NotFoundError
 from health_summit.extensions import db
 from health_summit.leads import storage
@@ -19,7 +20,10 @@ from health_summit.leads.models import Lead, LeadOperation, LeadSource
 from health_summit.leads.permissions import require_exhibitor_id
 from health_summit.leads.queries import find_visible_lead
 
-CLAIM_OPERATION = insert(LeadOperation).on_conflict_do_nothing().returning(LeadOperation)
+CLAIM_OPERATION = insert(LeadOperation).on_conflict_do_nothing().returning(LeadOperation.id)
+LINK_OPERATION = update(LeadOperation).filter_by(
+    staff_id=bindparam("sender_id"), id=bindparam("operation_id")
+)
 LOCKED_LEAD_QUERY = (
     select(Lead)
     .filter_by(id=bindparam("lead_id"), exhibitor_id=bindparam("exhibitor_id"))
@@ -38,8 +42,7 @@ class OperationResult:
 def record_scan(staff: User, scan: Mapping[str, Any]) -> OperationResult:
     """Create or update the lead for `scan`, as loaded by `LeadScanSchema`."""
     exhibitor_id = require_exhibitor_id(staff)
-    operation = claim_operation(staff, scan["operation_id"])
-    if operation is None:
+    if not claim_operation(staff, scan["operation_id"]):
         return get_replay_result(staff, scan["operation_id"])
     if scan["exhibitor_id"] != exhibitor_id:
         raise ConflictError("stand_changed", "exhibitorId is not the current user's exhibitor.")
@@ -54,18 +57,17 @@ def record_scan(staff: User, scan: Mapping[str, Any]) -> OperationResult:
     )
     if is_new:
         storage.publish_contact_holder_change(lead.user_id)
-    operation.lead_id = lead.id
+    link_operation(staff, scan["operation_id"], lead)
     apply_changes(lead, scan)
-    return OperationResult(storage.publish_lead_change(lead), is_new)
+    return OperationResult(storage.publish_lead_change(lead, is_new=is_new), is_new)
 
 
 def edit_lead(staff: User, lead_id: UUID, changes: Mapping[str, Any]) -> OperationResult:
     """Merge `changes`, as loaded by `LeadChangesSchema`, into the lead."""
-    operation = claim_operation(staff, changes["operation_id"])
-    if operation is None:
+    if not claim_operation(staff, changes["operation_id"]):
         return get_replay_result(staff, changes["operation_id"])
     lead = lock_lead(staff, lead_id)
-    operation.lead_id = lead.id
+    link_operation(staff, changes["operation_id"], lead)
     apply_changes(lead, changes)
     return OperationResult(storage.publish_lead_change(lead))
 
@@ -73,13 +75,17 @@ def edit_lead(staff: User, lead_id: UUID, changes: Mapping[str, Any]) -> Operati
 def delete_lead(staff: User, lead_id: UUID) -> None:
     lead = lock_lead(staff, lead_id)
     db.session.delete(lead)
-    storage.emit_to_staff(lead.exhibitor_id, "lead:deleted", {"id": str(lead.id)})
+    storage.publish_lead_deletion(lead)
     storage.publish_contact_holder_change(lead.user_id)
 
 
-def claim_operation(staff: User, operation_id: str) -> LeadOperation | None:
-    """Record the operation. Return None if it is a replay, after waiting for the original."""
-    return db.session.scalar(CLAIM_OPERATION, {"staff_id": staff.id, "id": operation_id})
+def claim_operation(staff: User, operation_id: str) -> bool:
+    """Record the operation. Return False if it is a replay, after waiting for the original."""
+    return execute_write(CLAIM_OPERATION, staff_id=staff.id, id=operation_id).first() is not None
+
+
+def link_operation(staff: User, operation_id: str, lead: Lead) -> None:
+    execute_write(LINK_OPERATION, sender_id=staff.id, operation_id=operation_id, lead_id=lead.id)
 
 
 def get_replay_result(staff: User, operation_id: str) -> OperationResult:

@@ -4,23 +4,27 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
 from health_summit.core.clock import get_now
 from health_summit.extensions import db
 from health_summit.leads.models import Lead, LeadSource
-from health_summit.leads.queries import find_visible_lead
+from health_summit.leads.queries import LEAD_AND_STAFF_QUERY, STAFF_IDS_QUERY
 from health_summit.leads.schemas import LeadSchema
 from health_summit.realtime.emit import emit_after_commit, get_user_room
 
 NEW_LEAD = insert(Lead)
 # Unlike DO NOTHING, this update locks and returns the existing row.
-UPSERT_LEAD = NEW_LEAD.on_conflict_do_update(
-    index_elements=[Lead.exhibitor_id, Lead.user_id], set_={"user_id": NEW_LEAD.excluded.user_id}
-).returning(Lead)
-STAFF_IDS_QUERY = select(User.id).filter_by(exhibitor_id=bindparam("exhibitor_id"))
+UPSERT_LEAD = (
+    NEW_LEAD.on_conflict_do_update(
+        index_elements=[Lead.exhibitor_id, Lead.user_id],
+        set_={"user_id": NEW_LEAD.excluded.user_id},
+    )
+    .returning(Lead)
+    .execution_options(dml_strategy="orm")
+)
 
 lead_schema = LeadSchema()
 
@@ -51,18 +55,21 @@ def capture_lead(
     return lead, lead.id == new_id
 
 
-def publish_lead_change(lead: Lead) -> Row[Any] | None:
+def publish_lead_change(lead: Lead, *, is_new: bool = False) -> Row[Any]:
     """Set `updated_at` of the locked `lead`, send it to the staff, and return what they see."""
-    lead.updated_at = max(lead.updated_at, get_now())
+    if not is_new:
+        lead.updated_at = max(lead.updated_at, get_now())
     db.session.flush()
-    visible_lead = find_visible_lead(lead.exhibitor_id, lead.id)
-    emit_to_staff(lead.exhibitor_id, "lead:changed", lead_schema.dump(visible_lead))
+    parameters = {"exhibitor_id": lead.exhibitor_id, "lead_id": lead.id}
+    visible_lead = db.session.execute(LEAD_AND_STAFF_QUERY, parameters).one()
+    rooms = map(get_user_room, visible_lead.staff_ids)
+    emit_after_commit("lead:changed", lead_schema.dump(visible_lead), *rooms)
     return visible_lead
 
 
-def emit_to_staff(exhibitor_id: UUID, event_name: str, payload: object) -> None:
-    staff_ids = db.session.scalars(STAFF_IDS_QUERY, {"exhibitor_id": exhibitor_id})
-    emit_after_commit(event_name, payload, *map(get_user_room, staff_ids))
+def publish_lead_deletion(lead: Lead) -> None:
+    staff_ids = db.session.scalars(STAFF_IDS_QUERY, {"exhibitor_id": lead.exhibitor_id})
+    emit_after_commit("lead:deleted", {"id": str(lead.id)}, *map(get_user_room, staff_ids))
 
 
 def publish_contact_holder_change(user_id: UUID) -> None:

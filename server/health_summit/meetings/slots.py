@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, bindparam, or_, select
+from sqlalchemy import Row, or_, select
 
 from health_summit.core.clock import get_now
+from health_summit.core.queries import bind_any_id
 from health_summit.errors import ConflictError, InvalidInputError
 from health_summit.event.models import Event
 from health_summit.extensions import db
@@ -15,12 +16,17 @@ from health_summit.meetings.models import Meeting, MeetingStatus
 
 SLOT_DURATION = timedelta(minutes=30)
 
-USER_IDS = bindparam("user_ids", type_=Uuid, expanding=True)
+ANY_USER_ID = bind_any_id("user_ids")
 # Holds when one of the bound `user_ids` takes part in the meeting.
-INVOLVES_USERS = or_(Meeting.requester_id.in_(USER_IDS), Meeting.invitee_id.in_(USER_IDS))
+INVOLVES_USERS = or_(Meeting.requester_id == ANY_USER_ID, Meeting.invitee_id == ANY_USER_ID)
 BUSY_INTERVALS_QUERY = select(Meeting.start, Meeting.end).where(
     INVOLVES_USERS, Meeting.status == MeetingStatus.ACCEPTED
 )
+
+
+class SlotTakenError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__("slot_taken", "A participant has an accepted meeting at this time.")
 
 
 @dataclass(frozen=True)
@@ -63,11 +69,6 @@ def list_free_slots(event: Event, user_ids: Collection[UUID]) -> list[Slot]:
         for slot in list_slots(event)
         if slot.start > now and is_free(slot.start, slot.end, busy_intervals)
     ]
-
-
-def require_free_interval(user_ids: Collection[UUID], start: datetime, end: datetime) -> None:
-    if not is_free(start, end, list_busy_intervals(user_ids)):
-        raise ConflictError("slot_taken", "A participant has an accepted meeting at this time.")
 
 
 def list_busy_intervals(user_ids: Collection[UUID]) -> Sequence[Row[datetime, datetime]]:

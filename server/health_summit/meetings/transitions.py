@@ -4,23 +4,26 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, or_, update
 from sqlalchemy.dialects.postgresql import Range
+from sqlalchemy.exc import IntegrityError
 
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.chat.blocks import get_blocked_user_ids
 from health_summit.core.clock import get_now
+from health_summit.core.queries import execute_write
 from health_summit.errors import ConflictError, ForbiddenError, NotFoundError
 from health_summit.extensions import db
-from health_summit.meetings.locks import lock_users, select_locked_meetings
+from health_summit.meetings.locks import lock_meeting_users, lock_users, select_locked_meetings
 from health_summit.meetings.models import Meeting, MeetingBooking, MeetingStatus
 from health_summit.meetings.notices import MeetingNotice, publish_meeting_change
-from health_summit.meetings.slots import INVOLVES_USERS, require_free_interval
+from health_summit.meetings.slots import INVOLVES_USERS, SlotTakenError
 
 IS_PENDING = Meeting.status == MeetingStatus.PENDING
 LOCKED_MEETING_QUERY = select_locked_meetings(Meeting.id == bindparam("meeting_id"))
 LOCKED_OVERLAPPING_REQUESTS_QUERY = select_locked_meetings(
     IS_PENDING, INVOLVES_USERS, Meeting.start < bindparam("end"), Meeting.end > bindparam("start")
 )
+DELETE_BOOKINGS = delete(MeetingBooking).filter_by(meeting_id=bindparam("meeting_id"))
 
 
 def accept_meeting(user: User, meeting_id: UUID) -> Meeting:
@@ -31,10 +34,14 @@ def accept_meeting(user: User, meeting_id: UUID) -> Meeting:
     require_pending(meeting)
     if not meeting.requester.is_active or meeting.requester_id in get_blocked_user_ids(user.id):
         raise ForbiddenError("meeting_unavailable", "The requester is unavailable.")
-    require_free_interval(meeting.user_ids, meeting.start, meeting.end)
+    book_interval(meeting)
+    try:
+        db.session.flush()
+    except IntegrityError:
+        # The exclusion constraint found another booking of one of the two.
+        raise SlotTakenError from None
 
     change_status(meeting, MeetingStatus.ACCEPTED, MeetingNotice.ACCEPTED, user)
-    book_interval(meeting)
     decline_overlapping_requests(meeting)
     return meeting
 
@@ -46,7 +53,7 @@ def book_interval(meeting: Meeting) -> None:
 
 
 def decline_overlapping_requests(meeting: Meeting) -> None:
-    parameters = {"user_ids": meeting.user_ids, "start": meeting.start, "end": meeting.end}
+    parameters = {"user_ids": list(meeting.user_ids), "start": meeting.start, "end": meeting.end}
     for request in db.session.scalars(LOCKED_OVERLAPPING_REQUESTS_QUERY, parameters).all():
         is_requester_busy = request.requester_id in meeting.user_ids
         busy_user = request.requester if is_requester_busy else request.invitee
@@ -99,7 +106,7 @@ def change_status(
     meeting: Meeting, status: MeetingStatus, notice: MeetingNotice, actor: User
 ) -> None:
     if meeting.status is MeetingStatus.ACCEPTED:
-        db.session.execute(delete(MeetingBooking).filter_by(meeting_id=meeting.id))
+        execute_write(DELETE_BOOKINGS, meeting_id=meeting.id)
     meeting.status = status
     meeting.updated_at = get_now()
     publish_meeting_change(meeting, notice, actor)
@@ -107,11 +114,11 @@ def change_status(
 
 def lock_own_meeting(user: User, meeting_id: UUID) -> Meeting:
     """Lock a meeting of `user` and both its people. Another pair's meeting is not found."""
-    meeting = db.session.get(Meeting, meeting_id)
-    if meeting is None or user.id not in meeting.user_ids:
+    people = lock_meeting_users(meeting_id)
+    if user not in people:
         raise NotFoundError("Meeting")
     # The reference keeps both people in the identity map, where the relationships find them.
-    db.session.info["meeting_users"] = lock_users(meeting.user_ids)
+    db.session.info["meeting_users"] = people
     return db.session.scalars(LOCKED_MEETING_QUERY, {"meeting_id": meeting_id}).one()
 
 

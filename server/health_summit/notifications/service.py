@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.core.clock import get_now
 from health_summit.core.mail import send_mail_after_commit
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import bind_any_id, execute_write
 from health_summit.notifications.models import Audience, Notification, NotificationKind
 from health_summit.notifications.push import push_after_commit
 from health_summit.notifications.schemas import NotificationSchema
@@ -45,7 +45,7 @@ def build_copy_statement(is_recipient: ColumnElement[bool]) -> Executable:
     )
 
 
-COPY_TO_USERS = build_copy_statement(User.id.in_(bindparam("user_ids")))
+COPY_TO_USERS = build_copy_statement(User.id == bind_any_id("user_ids"))
 
 
 def notify_users(

@@ -9,18 +9,21 @@ from health_summit.meetings.models import Meeting, MeetingStatus
 from health_summit.polls.models import Poll, PollStatus
 from health_summit.programme.models import Session
 
-REGISTERED_COUNT_QUERY = select(func.count()).where(User.deleted_at.is_(None))
+USER_COUNTS_QUERY = select(
+    func.count().label("registered_count"),
+    func.count().filter(User.role == Role.ATTENDEE).label("attendee_count"),
+    func.count(User.onboarded_at).label("signed_in_count"),
+).where(User.deleted_at.is_(None))
 COUNT_QUERIES = {
-    "registered_count": REGISTERED_COUNT_QUERY,
-    "attendee_count": REGISTERED_COUNT_QUERY.where(User.role == Role.ATTENDEE),
-    "signed_in_count": REGISTERED_COUNT_QUERY.where(User.onboarded_at.is_not(None)),
     "meeting_count": select(func.count()).where(Meeting.status == MeetingStatus.ACCEPTED),
     "open_poll_count": select(func.count()).where(Poll.status == PollStatus.OPEN),
     "session_count": select(func.count(Session.id)),
     "exhibitor_count": select(func.count(Exhibitor.id)),
     "category_count": select(func.count(Category.id)),
 }
-OVERVIEW_QUERY = select(*(query.label(name) for name, query in COUNT_QUERIES.items()))
+OVERVIEW_QUERY = USER_COUNTS_QUERY.add_columns(
+    *(query.label(name) for name, query in COUNT_QUERIES.items())
+)
 
 
 def get_overview() -> dict[str, int]:

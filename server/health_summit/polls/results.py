@@ -5,8 +5,9 @@ from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
+from health_summit.core.queries import bind_any_id
 from health_summit.extensions import db
 from health_summit.polls.models import PollOption, Vote
 
@@ -16,7 +17,7 @@ VOTE_COUNTS_QUERY = (
         PollOption.id,
         select(func.count()).where(Vote.option_id == PollOption.id).scalar_subquery(),
     )
-    .where(PollOption.poll_id.in_(bindparam("poll_ids")))
+    .where(PollOption.poll_id == bind_any_id("poll_ids"))
     .order_by(PollOption.order)
 )
 
