@@ -2,12 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, and_
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Text, and_, column, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from health_summit.accounts.badge_codes import generate_badge_code
 from health_summit.core.models import Base, PrimaryKey, Timestamp
+from health_summit.core.text_folding import fold_text
 from health_summit.media.urls import build_media_url
+
+SEARCHED_COLUMNS = "name || ' ' || company || ' ' || coalesce(email, '') || ' ' || badge_code"
 
 
 class Role(StrEnum):
@@ -22,6 +25,8 @@ class User(Base):
 
     __tablename__ = "users"
     __table_args__ = (CheckConstraint("email = btrim(email)", name="email_trimmed"),)
+    # Keeps the generated columns out of every INSERT's RETURNING clause.
+    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012
 
     id: Mapped[PrimaryKey]
     # In lower case. Null for a deleted user, and for a speaker imported without an address.
@@ -48,6 +53,13 @@ class User(Base):
     onboarded_at: Mapped[datetime | None]
     suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
+    # For the organizers' participant list.
+    folded_name: Mapped[str] = mapped_column(
+        Computed(fold_text(column("name", Text)), persisted=True), deferred=True, index=True
+    )
+    search_text: Mapped[str] = mapped_column(
+        Computed(fold_text(literal_column(SEARCHED_COLUMNS, Text)), persisted=True), deferred=True
+    )
 
     @property
     def photo_url(self) -> str | None:

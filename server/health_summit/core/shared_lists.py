@@ -1,7 +1,8 @@
-"""Caches the lists that are equal for every user, as gzip bytes keyed by a version row."""
+"""Caches the lists that are equal for every user, as gzip bytes keyed by a version."""
 
 import gzip
 import json
+import random
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -11,8 +12,8 @@ from threading import Lock
 from uuid import UUID, uuid4
 
 from flask import Response, request
-from sqlalchemy import ColumnElement, bindparam, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, Text, Uuid, bindparam, cast, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from health_summit.core.compression import compress_bytes
@@ -21,6 +22,8 @@ from health_summit.core.queries import execute_write
 from health_summit.core.transaction import commit_transaction, run_before_commit
 from health_summit.extensions import db
 from health_summit.realtime.emit import GENERAL_ROOM, emit_after_commit
+
+VERSION_SHARD_COUNT = 16
 
 
 class SharedList(StrEnum):
@@ -34,9 +37,12 @@ class SharedList(StrEnum):
 
 
 class ListVersion(Base):
+    """One shard of a list's version. Concurrent changes of a list rarely lock the same shard."""
+
     __tablename__ = "list_versions"
 
     name: Mapped[SharedList] = mapped_column(primary_key=True)
+    shard: Mapped[int] = mapped_column(primary_key=True)
     version: Mapped[UUID]
 
 
@@ -46,9 +52,12 @@ class CachedBody:
     gzip_bytes: bytes
 
 
-VERSION_QUERY = select(ListVersion.version).where(ListVersion.name == bindparam("name"))
+SHARD_VERSIONS = func.array_agg(aggregate_order_by(ListVersion.version, ListVersion.shard))
+VERSION = cast(func.md5(cast(SHARD_VERSIONS, Text)), Uuid)
+VERSION_QUERY = select(VERSION).where(ListVersion.name == bindparam("name"))
 UPSERT_VERSION = insert(ListVersion).on_conflict_do_update(
-    index_elements=[ListVersion.name], set_={"version": insert(ListVersion).excluded.version}
+    index_elements=[ListVersion.name, ListVersion.shard],
+    set_={"version": insert(ListVersion).excluded.version},
 )
 
 cached_bodies: dict[SharedList, CachedBody] = {}
@@ -57,19 +66,21 @@ rebuild_locks: defaultdict[SharedList, Lock] = defaultdict(Lock)
 
 def select_list_version(name: SharedList) -> ColumnElement[UUID]:
     """Return the version of list `name` as a subquery. It is null before the list's first use."""
-    return select(ListVersion.version).where(ListVersion.name == name).scalar_subquery()
+    return select(VERSION).where(ListVersion.name == name).scalar_subquery()
 
 
 def get_list_version(name: SharedList) -> UUID:
     """Return the current version of list `name`, which changes with every invalidation."""
-    version = db.session.scalar(VERSION_QUERY, {"name": name})
-    return version or replace_list_version(name)
-
-
-def replace_list_version(name: SharedList) -> UUID:
-    version = uuid4()
-    execute_write(UPSERT_VERSION, name=name, version=version)
+    version: UUID | None = db.session.scalar(VERSION_QUERY, {"name": name})
+    if version is None:
+        replace_list_version(name)
+        return get_list_version(name)
     return version
+
+
+def replace_list_version(name: SharedList) -> None:
+    shard = random.randrange(VERSION_SHARD_COUNT)
+    execute_write(UPSERT_VERSION, name=name, shard=shard, version=uuid4())
 
 
 def invalidate_list(name: SharedList) -> None:
