@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { LOGINS, test } from '../support/fixtures.mjs';
-
-const LIVE = 'What biological age tests really measure';
-const LONG_TITLE =
-  'Multi-omic biomarkers of biological ageing in primary care: reproducibility, responsiveness to intervention, cost, and what to tell the patient who brings their own results';
+import {
+  getLiveSessionParams,
+  getUserParams,
+  LIVE_TITLE,
+  LONG_PROFILE,
+  LONG_TITLE,
+} from '../support/samples.mjs';
+import { testScreenStates } from '../support/screenStates.mjs';
 
 async function captureSession(phone, title, name) {
   const session = await phone.server.findSession(title);
@@ -18,7 +22,6 @@ test('agenda', async ({ openPhone }) => {
   await phone.openTab('Agenda');
   await phone.getText('Coffee break · Expo hall').waitFor();
   await phone.captureScreen('agenda-list');
-  await phone.captureWithLargeText('agenda-list');
 
   await phone.pressButton('Track');
   await phone.captureScreen('agenda-filter');
@@ -57,7 +60,7 @@ test('sessions', async ({ openPhone, server }) => {
   await phone.pressButton('Cancel my seat');
   await phone.captureScreen('agenda-session-cancel');
   await phone.confirmDialog('Keep my seat');
-  await captureSession(phone, LIVE, 'agenda-session-live');
+  await captureSession(phone, LIVE_TITLE, 'agenda-session-live');
 
   const { id: userId } = await server.findUser('Prof. Ines Duarte');
   await phone.openScreen('SpeakerProfile', { userId });
@@ -66,27 +69,30 @@ test('sessions', async ({ openPhone, server }) => {
   await phone.captureScreen('agenda-workshops');
   await phone.openScreen('MySchedule');
   await phone.captureScreen('agenda-schedule');
-  await phone.captureWithLargeText('agenda-schedule');
 });
 
 test('changed sessions and long text', async ({ openPhone, server }) => {
-  await server.updateSession(await server.findSession(LIVE), {
+  await server.updateSession(await server.findSession(LIVE_TITLE), {
     title: LONG_TITLE,
     room: 'Alexander von Humboldt Auditorium',
   });
+  const speaker = await server.signIn(LOGINS.speaker);
+  await speaker.call('PATCH /me', LONG_PROFILE);
   const cancelled = await server.findSession('Who pays for prevention?');
   await server.updateSession(cancelled, { status: 'cancelled' });
   const phone = await openPhone(LOGINS.attendee);
   await phone.getText(LONG_TITLE).waitFor();
   await phone.captureScreen('home-long-text');
-  await phone.captureWithLargeText('home');
+  await phone.captureWithLargeText('home-long-text');
   await phone.openTab('Agenda');
   await phone.captureScreen('agenda-list-long-text');
   await captureSession(phone, LONG_TITLE, 'agenda-session-long-text');
-  await phone.captureWithLargeText('agenda-session');
+  await phone.captureWithLargeText('agenda-session-long-text');
   await captureSession(phone, cancelled.title, 'agenda-session-cancelled');
   await phone.openScreen('MySchedule');
   await phone.captureScreen('agenda-schedule-changed');
+  await phone.openScreen('SpeakerProfile', { userId: speaker.user.id });
+  await phone.captureScreen('agenda-speaker-long-text');
 });
 
 test('empty schedule', async ({ openPhone }) => {
@@ -102,25 +108,24 @@ test('empty schedule', async ({ openPhone }) => {
   await phone.captureScreen('agenda-schedule-empty');
   await phone.openScreen('SessionDetail', { sessionId: randomUUID() });
   await phone.captureScreen('agenda-session-missing');
+  await phone.openScreen('SpeakerProfile', { userId: randomUUID() });
+  await phone.captureScreen('agenda-speaker-missing');
 });
 
-test('loading', async ({ openPhone }) => {
-  const phone = await openPhone(LOGINS.attendee, {
-    beforeLoad: device => device.stallRequests('/sessions'),
-  });
-  await phone.getText('Good morning, Maya').waitFor();
-  await phone.captureScreen('home-loading');
-  await phone.openTab('Agenda');
-  await phone.captureScreen('agenda-list-loading');
-});
-
-test('error', async ({ openPhone }) => {
-  const phone = await openPhone(LOGINS.attendee, {
-    beforeLoad: device => device.failRequests('/sessions'),
-  });
-  await phone.getText('That didn’t load').waitFor();
-  await phone.captureScreen('home-error');
-  await phone.openTab('Agenda');
-  await phone.getText('That didn’t load').last().waitFor();
-  await phone.captureScreen('agenda-list-error');
-});
+testScreenStates(LOGINS.attendee, [
+  { name: 'agenda-list', tab: 'Agenda', path: '/sessions' },
+  { name: 'agenda-schedule', route: 'MySchedule', path: '/me/schedule' },
+  { name: 'agenda-workshops', route: 'MyWorkshops', path: '/me/schedule' },
+  {
+    name: 'agenda-session',
+    route: 'SessionDetail',
+    path: '/sessions',
+    getParams: getLiveSessionParams,
+  },
+  {
+    name: 'agenda-speaker',
+    route: 'SpeakerProfile',
+    path: '/sessions',
+    getParams: server => getUserParams(server, 'Prof. Ines Duarte'),
+  },
+]);

@@ -4,6 +4,7 @@ test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.getText(/Congress Centre/).waitFor();
   await phone.captureScreen('auth-email');
+  await phone.captureWithLargeText('auth-email');
 
   await phone.getField('E-mail').fill('stranger@example.org');
   await phone.pressButton('Send me a code');
@@ -18,12 +19,17 @@ test('sign-in', async ({ openPhone }) => {
   await phone.getField('6-digit code').fill('000000');
   await phone.getText(/That code is not right/).waitFor();
   await phone.captureScreen('auth-code-error');
+
+  await phone.setOnline(false);
+  await phone.getField('6-digit code').fill('111111');
+  await phone.captureScreen('auth-code-offline');
 });
 
 test('onboarding', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.newAttendee);
   await phone.getField('Name').waitFor();
   await phone.captureScreen('auth-onboarding-details');
+  await phone.captureWithLargeText('auth-onboarding-details');
 
   await phone.pressButton('Continue');
   await phone.getByRole('checkbox', 'Wearables').first().click();
@@ -44,9 +50,14 @@ test('profile', async ({ openPhone }) => {
   });
   await phone.openScreen('EditProfile');
   await phone.captureScreen('auth-profile');
+  await phone.captureWithLargeText('auth-profile');
 
   await phone.pressButton('Add a photo');
   await phone.captureScreen('auth-profile-denied');
+
+  await phone.getField('Name').fill('');
+  await phone.pressButton('Save');
+  await phone.captureScreen('auth-profile-error');
 });
 
 test('first start without a connection', async ({ openPhone }) => {
@@ -55,4 +66,15 @@ test('first start without a connection', async ({ openPhone }) => {
   });
   await phone.getText(/as soon as you are connected/).waitFor();
   await phone.captureScreen('auth-startup-offline');
+});
+
+test('first start while loading and after a failure', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee, {
+    beforeLoad: newPhone => newPhone.stallRequests('/me'),
+  });
+  await phone.captureScreen('auth-startup-loading');
+
+  await phone.failRequests('/me');
+  await phone.getText('That didn’t load').waitFor();
+  await phone.captureScreen('auth-startup-error');
 });

@@ -1,6 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { LOGINS, test } from '../support/fixtures.mjs';
+import { testScreenStates } from '../support/screenStates.mjs';
 
 const VENUE_POSITION = { latitude: 52.5219, longitude: 13.3655 };
+
+async function getExhibitorParams(server) {
+  const { user } = await server.signIn(LOGINS.exhibitor);
+  return { exhibitorId: user.exhibitorId };
+}
 
 test('expo guide', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.attendee, {
@@ -11,7 +19,7 @@ test('expo guide', async ({ openPhone }) => {
   await phone.captureScreen('expo-list');
 
   await phone.getField('Search exhibitors and products').fill('submarine');
-  await phone.captureScreen('expo-list-empty');
+  await phone.captureScreen('expo-list-no-results');
 
   await phone.getField('Search exhibitors and products').fill('');
   await phone.getByRole('radio', 'Diagnostics').click();
@@ -26,24 +34,18 @@ test('expo guide', async ({ openPhone }) => {
   await phone.captureScreen('expo-map-stand');
 });
 
-test('expo guide while loading', async ({ openPhone }) => {
-  const phone = await openPhone(LOGINS.attendee, {
-    beforeLoad: newPhone => newPhone.stallRequests('/exhibitors'),
+test('expo guide without exhibitors', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.organizer, {
+    beforeLoad: newPhone => newPhone.respondWithEmptyList('/exhibitors'),
   });
   await phone.openTab('Expo');
-  await phone.captureScreen('expo-list-loading');
-});
-
-test('expo guide after a failure', async ({ openPhone }) => {
-  const phone = await openPhone(LOGINS.attendee, {
-    beforeLoad: newPhone => newPhone.failRequests('/exhibitors'),
-  });
-  await phone.openTab('Expo');
-  await phone.getText('That didn’t load').waitFor();
-  await phone.captureScreen('expo-list-error');
+  await phone.captureScreen('expo-list-empty');
   await phone.openScreen('HallMap');
-  await phone.getText('That didn’t load').waitFor();
-  await phone.captureScreen('expo-map-error');
+  await phone.captureScreen('expo-map-empty');
+  await phone.openScreen('OrganizerExhibitors');
+  await phone.captureScreen('expo-organizer-list-empty');
+  await phone.openScreen('ExhibitorDetail', { exhibitorId: randomUUID() });
+  await phone.captureScreen('expo-detail-missing');
 });
 
 test('hall map without location', async ({ openPhone }) => {
@@ -72,7 +74,7 @@ test('exhibitor editor', async ({ openPhone }) => {
   });
   await phone.openScreen('ExhibitorDetail', { exhibitorId: exhibitor.id });
   await phone.getText('Stand to be announced').waitFor();
-  await phone.captureScreen('expo-detail-long');
+  await phone.captureScreen('expo-detail-long-text');
 
   await phone.openScreen('OrganizerExhibitors');
   await phone.getText('No team yet').waitFor();
@@ -92,3 +94,32 @@ test('exhibitor editor', async ({ openPhone }) => {
   await phone.confirmDialog('Delete');
   await phone.captureScreen('expo-organizer-delete');
 });
+
+testScreenStates(LOGINS.attendee, [
+  { name: 'expo-list', tab: 'Expo', path: '/exhibitors' },
+  { name: 'expo-map', route: 'HallMap', path: '/exhibitors' },
+  {
+    name: 'expo-detail',
+    route: 'ExhibitorDetail',
+    path: '/exhibitors',
+    getParams: getExhibitorParams,
+  },
+]);
+
+testScreenStates(LOGINS.exhibitor, [
+  { name: 'expo-edit-stand', route: 'EditStand', path: '/exhibitors' },
+]);
+
+testScreenStates(LOGINS.organizer, [
+  {
+    name: 'expo-organizer-list',
+    route: 'OrganizerExhibitors',
+    path: '/exhibitors',
+  },
+  {
+    name: 'expo-organizer-editor',
+    route: 'ExhibitorEditor',
+    path: '/exhibitors',
+    getParams: getExhibitorParams,
+  },
+]);

@@ -18,8 +18,8 @@ for (const { name, time, text } of MOMENTS) {
   });
 }
 
-for (const role of ['exhibitor', 'organizer']) {
-  test(`home for an ${role}`, async ({ openPhone }) => {
+for (const role of ['speaker', 'exhibitor', 'organizer']) {
+  test(`home for the ${role}`, async ({ openPhone }) => {
     const phone = await openPhone(LOGINS[role]);
     await phone.getText('Happening now').waitFor();
     await phone.captureScreen(`home-${role}`);

@@ -1,8 +1,36 @@
-import { LOGINS, test } from '../support/fixtures.mjs';
+import { expect, LOGINS, test } from '../support/fixtures.mjs';
+import {
+  getLiveSessionParams,
+  LIVE_TITLE,
+  LONG_TITLE,
+} from '../support/samples.mjs';
+import { testScreenStates } from '../support/screenStates.mjs';
 
-const LIVE_TITLE = 'What biological age tests really measure';
 const LONG_TEXT =
   'If two laboratories give the same patient biological ages that are eleven years apart, which result should a family doctor discuss, and what should the advice be?';
+const ORGANIZER_LISTS = [
+  {
+    name: 'live-organizer-polls',
+    route: 'OrganizerPolls',
+    path: '/organizer/polls',
+  },
+  {
+    name: 'live-organizer-ratings',
+    route: 'OrganizerRatings',
+    path: '/organizer/ratings',
+  },
+  {
+    name: 'live-organizer-questions',
+    route: 'OrganizerQuestions',
+    path: '/organizer/questions*',
+  },
+];
+
+async function getOpenPollParams(server) {
+  const { call } = await server.signIn(LOGINS.attendee);
+  const [poll] = await call('GET /polls/open');
+  return { pollId: poll.id };
+}
 
 async function openSessionScreen(phone, name, title = LIVE_TITLE) {
   const { id } = await phone.server.findSession(title);
@@ -19,7 +47,7 @@ test('Q&A', async ({ openPhone }) => {
   await phone.getByRole('checkbox', /How much do results vary/).click();
   await phone.getText('62 votes').waitFor();
   await phone.captureScreen('live-questions');
-  await phone.captureWithLargeText('live-questions');
+  await phone.captureWithLargeText('live-questions-voted');
 
   await phone.getByRole('switch', 'Ask anonymously').click();
   await phone.getField('Ask a question').fill(LONG_TEXT);
@@ -37,15 +65,6 @@ test('Q&A without content', async ({ openPhone }) => {
   await openSessionScreen(phone, 'Questions', 'Reading a CGM trace');
   await phone.getText('No questions yet').waitFor();
   await phone.captureScreen('live-questions-empty');
-
-  await phone.failRequests('/sessions/*/questions');
-  await openSessionScreen(phone, 'Questions');
-  await phone.getText('That didn’t load').waitFor();
-  await phone.captureScreen('live-questions-error');
-
-  await phone.stallRequests('/sessions/*/polls');
-  await openSessionScreen(phone, 'SessionPolls', 'Adding life to years');
-  await phone.captureScreen('live-polls-loading');
 });
 
 test('poll with long text', async ({ openPhone, server }) => {
@@ -99,7 +118,6 @@ test('speaker', async ({ openPhone }) => {
   await phone.pressButton(new RegExp(LIVE_TITLE));
   await phone.getText('4 questions').waitFor();
   await phone.captureScreen('live-feedback');
-  await phone.captureWithLargeText('live-feedback');
 
   await phone.pressButton(/Q&A/);
   await phone.getButton('Mark answered').first().waitFor();
@@ -126,6 +144,7 @@ test('organizer', async ({ openPhone }) => {
 
   await phone.pressButton(/^Edit: Which test/);
   await phone.captureScreen('live-poll-editor-frozen');
+  await phone.captureWithLargeText('live-poll-editor');
 
   await phone.pressButton('Back');
   await phone.pressButton('New poll');
@@ -138,3 +157,67 @@ test('organizer', async ({ openPhone }) => {
   await phone.pressButton(/Whole event/);
   await phone.captureScreen('live-poll-editor-session');
 });
+
+test('speaker of a session with a long title', async ({
+  openPhone,
+  server,
+}) => {
+  const session = await server.findSession(LIVE_TITLE);
+  await server.updateSession(session, { title: LONG_TITLE });
+  const phone = await openPhone(LOGINS.speaker);
+  await phone.openScreen('MySessions');
+  await phone.getText('28 ratings').waitFor();
+  await phone.captureScreen('live-my-sessions-long-text');
+
+  await phone.openScreen('SessionFeedback', { sessionId: session.id });
+  await phone.getText('4 questions').waitFor();
+  await phone.captureScreen('live-feedback-long-text');
+});
+
+test('empty lists', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.organizer);
+  await phone.respondWithEmptyList('/me/sessions');
+  await phone.openScreen('MySessions');
+  await phone.getText('You have no sessions').waitFor();
+  await phone.captureScreen('live-my-sessions-empty');
+
+  for (const { name, route, path } of ORGANIZER_LISTS) {
+    await phone.respondWithEmptyList(path);
+    await phone.openScreen(route);
+    await expect(phone.getByRole('progressbar', 'Loading')).toHaveCount(0);
+    await phone.captureScreen(`${name}-empty`);
+  }
+});
+
+testScreenStates(LOGINS.attendee, [
+  {
+    name: 'live-questions',
+    route: 'Questions',
+    path: '/sessions/*/questions',
+    getParams: getLiveSessionParams,
+  },
+  {
+    name: 'live-polls',
+    route: 'SessionPolls',
+    path: '/sessions/*/polls',
+    getParams: getLiveSessionParams,
+  },
+  {
+    name: 'live-poll',
+    route: 'Poll',
+    path: '/polls/*',
+    getParams: getOpenPollParams,
+  },
+]);
+
+testScreenStates(LOGINS.speaker, [
+  { name: 'live-my-sessions', route: 'MySessions', path: '/me/sessions' },
+  {
+    name: 'live-feedback',
+    route: 'SessionFeedback',
+    path: '/sessions/*/rating-summary',
+    getParams: getLiveSessionParams,
+  },
+]);
+
+testScreenStates(LOGINS.organizer, ORGANIZER_LISTS);

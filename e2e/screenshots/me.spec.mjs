@@ -1,12 +1,7 @@
 import { LOGINS, test } from '../support/fixtures.mjs';
+import { LONG_PROFILE } from '../support/samples.mjs';
 
 const TEMPLATE_NAMES = ['Pulse', 'Portrait', 'Peak'];
-const LONG_PROFILE = {
-  name: 'Prof. Maria-Magdalena Wojciechowska-Berg',
-  title:
-    'Senior Vice President of Translational Research and Preventive Medicine',
-  company: 'International Institute for Healthy Ageing and Longevity Science',
-};
 
 async function captureTemplates(phone, state) {
   await phone.openScreen('ShareGraphic');
@@ -32,9 +27,11 @@ test('attendee', async ({ openPhone }) => {
 
   await phone.openScreen('EventInfo');
   await phone.captureScreen('me-event-info');
+  await phone.captureWithLargeText('me-event-info');
 
   await phone.openScreen('DeleteAccount');
   await phone.captureScreen('me-delete-account');
+  await phone.captureWithLargeText('me-delete-account');
   await phone.pressButton('Delete my account');
   await phone.captureScreen('me-delete-account-confirmation');
   await phone.confirmDialog('Keep my account');
@@ -43,6 +40,7 @@ test('attendee', async ({ openPhone }) => {
   await phone.pressButton('Save');
   await phone.getButton('Open settings').waitFor();
   await phone.captureScreen('me-graphic-denied');
+  await phone.captureWithLargeText('me-graphic');
 });
 
 test('long profile', async ({ openPhone }) => {

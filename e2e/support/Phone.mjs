@@ -177,6 +177,13 @@ export class Phone {
     await Promise.all(this.stalledRoutes.splice(0).map(route => route.abort()));
   }
 
+  /** Answers requests to `path` with an empty list, for a list that the demo always fills. */
+  respondWithEmptyList(path) {
+    return this.page.route(this.server.url + path, async route =>
+      route.fulfill({ response: await route.fetch(), json: [] }),
+    );
+  }
+
   /** Ends `stallRequests` and `failRequests` for later requests. */
   restoreRequests() {
     return this.page.unrouteAll();
