@@ -69,3 +69,13 @@ test('the back button returns from the code to the typed e-mail', async () => {
     'maya@example.org',
   );
 });
+
+test('time spent in another app counts toward the resend delay', async () => {
+  await renderApp({ user: null });
+  await submitEmail('maya@example.org');
+
+  jest.setSystemTime(Date.now() + 60000);
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+});

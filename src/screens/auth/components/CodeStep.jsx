@@ -1,9 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Column, FieldError } from '../../../components';
 import { useFeedback } from '../../../contexts/FeedbackContext';
+import { useNow } from '../../../hooks/useNow';
 import { useRequestCode, useVerifyCode } from '../../../hooks/useSignIn';
+import { getNow } from '../../../services/clock';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 
@@ -66,18 +68,18 @@ function ResendButton({ email, skipsDelay, onSent }) {
   const { t } = useTranslation();
   const { showToast, showError } = useFeedback();
   const requestCode = useRequestCode();
-  const [secondsLeft, setSecondsLeft] = useState(RESEND_DELAY_SECONDS);
-  useEffect(() => {
-    if (secondsLeft > 0) {
-      const timer = setTimeout(() => setSecondsLeft(secondsLeft - 1), 1000);
-      return () => clearTimeout(timer);
-    }
-  }, [secondsLeft]);
+  // Measured on the clock: timers stop while the user is in their mail app.
+  const [sentAt, setSentAt] = useState(getNow);
+  const elapsedSeconds = Math.max(
+    0,
+    Math.floor((useNow(1000) - sentAt) / 1000),
+  );
+  const secondsLeft = RESEND_DELAY_SECONDS - elapsedSeconds;
 
   function resendCode() {
     requestCode.mutate(email, {
       onSuccess() {
-        setSecondsLeft(RESEND_DELAY_SECONDS);
+        setSentAt(getNow());
         showToast(t('auth.resent'));
         onSent();
       },
