@@ -14,12 +14,15 @@ const sessions = [
   { ...talk, id: 'planned' },
 ];
 
-function getHighlightAt(localTime) {
+function getHighlightAt(
+  localTime,
+  plan = [{ id: 'planned', kind: 'starred' }],
+) {
   return getHighlight({
     event,
     eventTime: createEventTime(event),
     sessions,
-    plan: [{ id: 'planned' }],
+    plan,
     now: Date.parse(`${localTime}+02:00`),
   });
 }
@@ -39,3 +42,15 @@ test.each([
 test('a session on the plan is preferred to a parallel one', () => {
   expect(getHighlightAt('2027-05-14T10:30').session.id).toBe('planned');
 });
+
+test.each(['speaking', 'reserved'])(
+  'a session of kind %s is preferred to a starred one',
+  kind => {
+    const plan = [
+      { id: 'first', kind: 'starred' },
+      { id: 'planned', kind },
+    ];
+
+    expect(getHighlightAt('2027-05-14T10:30', plan).session.id).toBe('planned');
+  },
+);

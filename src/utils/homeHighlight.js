@@ -1,6 +1,7 @@
 import { hasStarted, isInProgress } from './time';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const KINDS_BY_PRIORITY = ['speaking', 'reserved', 'starred'];
 
 /**
  * Returns what Home features at `now`, as `{phase, session?, dayCount?}`:
@@ -14,9 +15,13 @@ export function getHighlight({ event, eventTime, sessions, plan, now }) {
     ({ day, status, type }) =>
       day === today && status === 'scheduled' && type !== 'break',
   );
+  const plannedIds = KINDS_BY_PRIORITY.flatMap(kind =>
+    plan.filter(item => item.kind === kind).map(item => item.id),
+  );
   const choosePlanned = candidates =>
-    candidates.find(({ id }) => plan.some(item => item.id === id)) ??
-    candidates[0];
+    plannedIds
+      .map(id => candidates.find(session => session.id === id))
+      .find(Boolean) ?? candidates[0];
 
   const current = choosePlanned(
     todaysSessions.filter(session => isInProgress(session, now)),
