@@ -5,23 +5,29 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 
-/** Avatar, name and `subtitle`, which defaults to the job title and company. */
+/**
+ * Avatar, name and `subtitle`, which defaults to the job title and company.
+ * `avatar` replaces the person's own, and `children` go below the subtitle.
+ */
 export function PersonRow({
   person,
   subtitle = joinDetails(person.title, person.company),
   avatarSize,
+  avatar = <Avatar person={person} size={avatarSize} />,
+  nameVariant = 'cardTitle',
+  numberOfLines = 2,
   trailing,
   children,
 }) {
   return (
     <Row gap="md">
-      <Avatar person={person} size={avatarSize} />
+      {avatar}
       <Column fills>
-        <AppText variant="cardTitle" numberOfLines={2}>
+        <AppText variant={nameVariant} numberOfLines={numberOfLines}>
           {person.name}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText variant="secondary" numberOfLines={numberOfLines}>
             {subtitle}
           </AppText>
         )}

@@ -25,7 +25,8 @@ export function ChatScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useConversations();
   const [searchText, setSearchText] = useState('');
-  const openNetworking = () => navigation.navigate('Networking');
+  const openNetworking = section =>
+    navigation.navigate('Networking', { section });
 
   return (
     <Screen
@@ -36,7 +37,7 @@ export function ChatScreen({ navigation }) {
             isOutlined
             icon="create-outline"
             label={t('chat.newMessage')}
-            onPress={openNetworking}
+            onPress={() => openNetworking('directory')}
           />
         </TabHeader>
       }
@@ -53,7 +54,7 @@ export function ChatScreen({ navigation }) {
           <ConversationList
             conversations={conversations}
             searchText={searchText.trim()}
-            onFindPeople={openNetworking}
+            onFindPeople={() => openNetworking('suggested')}
             onRefresh={query.refetch}
           />
         )}

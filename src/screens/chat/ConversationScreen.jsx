@@ -16,7 +16,7 @@ import { useConversation, useConversations } from '../../hooks/useChat';
 import { colors, spacing, tones } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { ClosedNotice } from './components/ClosedNotice';
-import { ConversationIdentity } from './components/ConversationIdentity';
+import { ConversationRow } from './components/ConversationRow';
 import { MessageComposer } from './components/MessageComposer';
 import { PersonActions } from './components/PersonActions';
 import { Thread } from './components/Thread';
@@ -105,10 +105,10 @@ function ConversationHeader({ conversation }) {
           )
         }
       >
-        <ConversationIdentity
+        <ConversationRow
           conversation={conversation}
           avatarSize={36}
-          titleVariant="header"
+          nameVariant="header"
         />
       </Header>
       {isSheetOpen && (

@@ -43,7 +43,7 @@ export function MyMeetingsScreen({ navigation }) {
   }
 
   function openNetworking() {
-    navigation.navigate('Tabs', { screen: 'Networking' }, { pop: true });
+    navigation.popTo('Tabs', { screen: 'Networking' });
   }
 
   return (

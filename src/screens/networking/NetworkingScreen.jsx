@@ -12,11 +12,14 @@ import { DirectoryFilters, NO_FILTERS } from './components/DirectoryFilters';
 import { DirectoryList } from './components/DirectoryList';
 import { MatchList } from './components/MatchList';
 
-export function NetworkingScreen({ navigation }) {
+/** The open section is the route's `section` parameter, so that other screens can set it. */
+export function NetworkingScreen({ navigation, route }) {
   const { t } = useTranslation();
   const incomingCount = useIncomingRequestCount();
-  const [section, setSection] = useState('suggested');
   const [filters, setFilters] = useState(NO_FILTERS);
+  const section = route.params?.section ?? 'suggested';
+  const setSection = nextSection =>
+    navigation.setParams({ section: nextSection });
   const isDirectory = section === 'directory';
 
   return (

@@ -12,7 +12,7 @@ import { spacing } from '../../../theme';
 import { getUnreadCount, isGeneral } from '../../../utils/conversations';
 import { getFirstName, joinDetails } from '../../../utils/text';
 import { getAuthorName, getExcerpt, getPlaceholder } from '../messageText';
-import { ConversationIdentity } from './ConversationIdentity';
+import { ConversationRow } from './ConversationRow';
 
 function usePreview(conversation) {
   const { t } = useTranslation();
@@ -67,10 +67,9 @@ export function ConversationCard({ conversation }) {
         navigation.navigate('Conversation', { conversationId: conversation.id })
       }
     >
-      <ConversationIdentity
+      <ConversationRow
         conversation={conversation}
         avatarSize={50}
-        titleVariant="cardTitle"
         trailing={
           <Column gap="sm" style={styles.status}>
             <AppText
@@ -90,7 +89,7 @@ export function ConversationCard({ conversation }) {
         >
           {preview}
         </AppText>
-      </ConversationIdentity>
+      </ConversationRow>
     </Card>
   );
 }
