@@ -4,13 +4,14 @@ import { useAccent } from '../contexts/AccentContext';
 import { colors, radii, spacing } from '../theme';
 import { GradientFill } from './GradientFill';
 
-/** A card in the accent gradient, with two translucent circles. */
-export function HeroCard({ gap = 'sm', style, children }) {
+/** A card in the accent gradient, with translucent circles. With `isAttached`, it continues a header above it. */
+export function HeroCard({ gap = 'sm', isAttached, style, children }) {
   const accent = useAccent();
   return (
     <View
       style={[
         styles.card,
+        isAttached && styles.attached,
         {
           gap: spacing[gap],
           backgroundColor: accent.color,
@@ -20,8 +21,14 @@ export function HeroCard({ gap = 'sm', style, children }) {
       ]}
     >
       <GradientFill colors={accent.heroGradient} />
-      <View style={[styles.circle, styles.upperCircle]} />
-      <View style={[styles.circle, styles.lowerCircle]} />
+      {isAttached ? (
+        <View style={[styles.circle, styles.attachedCircle]} />
+      ) : (
+        <>
+          <View style={[styles.circle, styles.upperCircle]} />
+          <View style={[styles.circle, styles.lowerCircle]} />
+        </>
+      )}
       {children}
     </View>
   );
@@ -29,6 +36,7 @@ export function HeroCard({ gap = 'sm', style, children }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, borderRadius: radii.hero, overflow: 'hidden' },
+  attached: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   circle: {
     position: 'absolute',
     width: 180,
@@ -38,4 +46,5 @@ const styles = StyleSheet.create({
   },
   upperCircle: { top: -70, right: -50 },
   lowerCircle: { bottom: -120, left: -100 },
+  attachedCircle: { bottom: -80, right: -50 },
 });

@@ -8,7 +8,7 @@ import { useSocketEvent } from './useSocketEvent';
 
 const MEETING_OPTIONS_KEY = 'meetingOptions';
 
-export const meetingsQuery = {
+const meetingsQuery = {
   queryKey: ['meetings'],
   queryFn: meetingsApi.fetchMeetings,
   ...PERSISTED,

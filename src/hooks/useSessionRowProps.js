@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { getSeatsLeft } from '../utils/agenda';
+import { getSeatsLeft, isSpeakerOf } from '../utils/agenda';
 import { hasStarted, isInProgress } from '../utils/time';
+import { useCurrentUser } from './useAccount';
 import { useNow } from './useNow';
 import { useReservedCounts } from './useProgramme';
 import { useSchedule } from './useSchedule';
@@ -10,6 +11,7 @@ import { useToggleStar } from './useToggleStar';
 /** Returns `getRowProps(session)`: the props of a `SessionRow`, each comparable by identity. */
 export function useSessionRowProps() {
   const now = useNow();
+  const user = useCurrentUser();
   const schedule = useSchedule();
   const toggleStar = useToggleStar();
   const { data: reservedCounts } = useReservedCounts({
@@ -22,6 +24,7 @@ export function useSessionRowProps() {
     return {
       session,
       isLive: isInProgress(session, now),
+      isSpeaking: isSpeakerOf(session, user.id),
       isStarred: schedule.starredIds.has(session.id),
       isReserved: schedule.reservedIds.has(session.id),
       waitlistPosition: isBookable

@@ -1,7 +1,12 @@
+import { i18n } from '../i18n';
 import { matchesSearch } from './text';
 import { hasEnded } from './time';
 
 export const NO_FILTERS = { room: null, track: null, isMineOnly: false };
+
+export function isSpeakerOf(session, userId) {
+  return session.speakerIds.includes(userId);
+}
 
 /** Returns the sessions to list. A search covers both days. */
 export function filterSessions(
@@ -22,13 +27,14 @@ export function filterSessions(
 }
 
 function matchesSession(searchText, session) {
-  const { title, description, track, room, speakers } = session;
+  const { title, description, type, track, room, speakers } = session;
   const speakerDetails = speakers.map(
     ({ name, company }) => `${name} ${company}`,
   );
   return matchesSearch(searchText, [
     title,
     description,
+    i18n.t(`agenda.types.${type}`),
     track,
     room,
     ...speakerDetails,

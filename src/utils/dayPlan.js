@@ -1,4 +1,5 @@
 import { i18n } from '../i18n';
+import { isSpeakerOf } from './agenda';
 import { isOverlapping, toMilliseconds } from './time';
 
 /**
@@ -13,7 +14,7 @@ export function buildDayPlan({
   meetings = [],
 }) {
   function getSessionKind(session) {
-    if (session.speakerIds.includes(userId)) {
+    if (isSpeakerOf(session, userId)) {
       return 'speaking';
     }
     if (schedule.reservedIds.has(session.id)) {

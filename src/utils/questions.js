@@ -1,7 +1,8 @@
+import { isSpeakerOf } from './agenda';
 import { toMilliseconds } from './time';
 
 export function canModerateSession(user, session) {
-  return user.role === 'organizer' || session.speakerIds.includes(user.id);
+  return user.role === 'organizer' || isSpeakerOf(session, user.id);
 }
 
 /** Whether `session` takes questions and ratings. */

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
-  Button,
   Column,
   EmptyState,
   Header,
@@ -12,17 +11,21 @@ import {
   ScrollScreen,
   SectionHeader,
 } from '../../components';
+import { useCurrentUser } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useProgramme';
 import { useSchedule } from '../../hooks/useSchedule';
 import { useToggleStar } from '../../hooks/useToggleStar';
+import { isSpeakerOf } from '../../utils/agenda';
 import { acceptsFeedback } from '../../utils/questions';
 import { hasEnded, isInProgress } from '../../utils/time';
 import { RatingCard } from '../live/components/RatingCard';
 import { SessionLiveRows } from '../live/components/SessionLiveRows';
+import { SessionFooter } from './components/SessionFooter';
 import { SessionHero } from './components/SessionHero';
 import { SessionNotices } from './components/SessionNotices';
-import { WorkshopActions } from './components/WorkshopActions';
+import { SessionToolbar } from './components/SessionToolbar';
+import { StarButton } from './components/StarButton';
 
 export function SessionDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -54,33 +57,30 @@ function SessionDetail({ session }) {
   const now = useNow();
   const toggleStar = useToggleStar();
   const isStarred = useSchedule().starredIds.has(session.id);
+  const isSpeaking = isSpeakerOf(session, useCurrentUser().id);
   const isActive = acceptsFeedback(session);
-
-  const footer =
-    session.type === 'workshop' ? (
-      <WorkshopActions session={session} />
-    ) : (
-      <Button
-        variant={isStarred ? 'secondary' : 'primary'}
-        icon={isStarred ? 'star' : 'star-outline'}
-        label={t(isStarred ? 'agenda.session.remove' : 'agenda.session.add')}
-        onPress={() => toggleStar(session)}
-      />
-    );
 
   return (
     <ScrollScreen
       hasDarkHeader
       header={
-        <SessionHero
-          session={session}
-          isLive={isInProgress(session, now)}
-          isStarred={isStarred}
-          onToggleStar={toggleStar}
-        />
+        <SessionToolbar sessionId={session.id}>
+          {!isSpeaking && (
+            <StarButton
+              session={session}
+              isStarred={isStarred}
+              isOnAccent
+              onToggle={toggleStar}
+            />
+          )}
+        </SessionToolbar>
       }
-      footer={isActive && !hasEnded(session, now) && footer}
+      footer={
+        isActive &&
+        !hasEnded(session, now) && <SessionFooter session={session} />
+      }
     >
+      <SessionHero session={session} isLive={isInProgress(session, now)} />
       <SessionNotices session={session} />
       {session.speakers.map(speaker => (
         <PersonCard

@@ -16,6 +16,7 @@ import { useCurrentUser } from '../../hooks/useAccount';
 import { useSessions } from '../../hooks/useProgramme';
 import { useSessionRowProps } from '../../hooks/useSessionRowProps';
 import { spacing } from '../../theme';
+import { isSpeakerOf } from '../../utils/agenda';
 import { joinDetails } from '../../utils/text';
 import { SessionRow } from './components/SessionRow';
 
@@ -27,7 +28,7 @@ export function SpeakerProfileScreen({ navigation, route }) {
   const sessionsQuery = useSessions();
   const getRowProps = useSessionRowProps();
   const sessions = (sessionsQuery.data ?? []).filter(session =>
-    session.speakerIds.includes(userId),
+    isSpeakerOf(session, userId),
   );
   const speaker = sessions[0]?.speakers.find(({ id }) => id === userId);
 
@@ -63,6 +64,10 @@ export function SpeakerProfileScreen({ navigation, route }) {
             <EmptyState
               icon="person-outline"
               title={t('agenda.speaker.missingTitle')}
+              action={{
+                label: t('agenda.openAgenda'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Agenda' }),
+              }}
             />
           )
         }

@@ -20,10 +20,12 @@ import { StarButton } from './StarButton';
 export function SessionCard({
   session,
   isLive,
+  isSpeaking,
   isStarred,
   onToggleStar,
   ...seatProps
 }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isCancelled = session.status === 'cancelled';
   return (
@@ -38,6 +40,13 @@ export function SessionCard({
             <Tag label={session.track} tone={getToneForName(session.track)} />
           )}
           <SessionStatusTags session={session} isLive={isLive} />
+          {isSpeaking && !isCancelled && (
+            <Tag
+              label={t('agenda.plan.kinds.speaking')}
+              tone={tones.violet}
+              icon="mic"
+            />
+          )}
         </Row>
         <AppText
           variant="cardTitle"
@@ -53,12 +62,14 @@ export function SessionCard({
           <FormatLabel session={session} {...seatProps} />
         </Row>
       </Card>
-      <StarButton
-        session={session}
-        isStarred={isStarred}
-        style={styles.star}
-        onToggle={onToggleStar}
-      />
+      {!isSpeaking && (
+        <StarButton
+          session={session}
+          isStarred={isStarred}
+          style={styles.star}
+          onToggle={onToggleStar}
+        />
+      )}
     </View>
   );
 }

@@ -1,66 +1,33 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
-  BackButton,
+  GradientFill,
   HeroCard,
-  IconButton,
   IconLabel,
   Row,
   Tag,
 } from '../../../components';
-import { useCurrentUser } from '../../../hooks/useAccount';
+import { useAccent } from '../../../contexts/AccentContext';
 import { useEventTime } from '../../../hooks/useEvent';
 import { colors, spacing, tones } from '../../../theme';
 import { SessionStatusTags } from './SessionStatusTags';
-import { StarButton } from './StarButton';
 
-// A longer title is set smaller, so that the fixed header leaves room for the content.
+// A longer title is set smaller.
 const MAX_LARGE_TITLE_LENGTH = 48;
-// Past this share of the window, as with large text on a small phone, the summary scrolls.
-const MAX_SUMMARY_HEIGHT_RATIO = 0.3;
 
-export function SessionHero({ session, isLive, isStarred, onToggleStar }) {
+/** The first child of a `ScrollScreen`. It continues the `SessionToolbar` from edge to edge. */
+export function SessionHero({ session, isLive }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const accent = useAccent();
   const eventTime = useEventTime();
-  const { role } = useCurrentUser();
   return (
-    <HeroCard style={[styles.hero, { paddingTop: insets.top }]}>
-      <Row isSpread style={styles.actions}>
-        <BackButton color={colors.onAccent} />
-        <Row gap="xs">
-          {role === 'organizer' && (
-            <IconButton
-              icon="create-outline"
-              label={t('agenda.session.edit')}
-              color={colors.onAccent}
-              onPress={() =>
-                navigation.navigate('OrganizerSessionEditor', {
-                  sessionId: session.id,
-                })
-              }
-            />
-          )}
-          <StarButton
-            session={session}
-            isStarred={isStarred}
-            isOnAccent
-            onToggle={onToggleStar}
-          />
-        </Row>
-      </Row>
-      <ScrollView
-        bounces={false}
-        persistentScrollbar
-        style={{ maxHeight: height * MAX_SUMMARY_HEIGHT_RATIO }}
-        contentContainerStyle={styles.summary}
-      >
+    <View style={styles.frame}>
+      <View style={styles.overscrollFill}>
+        <GradientFill colors={accent.heroGradient} />
+      </View>
+      <HeroCard isAttached style={styles.card}>
         <Row wraps gap="xs">
           <Tag
             label={t(`agenda.types.${session.type}`)}
@@ -77,11 +44,10 @@ export function SessionHero({ session, isLive, isStarred, onToggleStar }) {
             session.title.length > MAX_LARGE_TITLE_LENGTH ? 'header' : 'title'
           }
           color={colors.onAccent}
-          maxFontSizeMultiplier={1.2}
         >
           {session.title}
         </AppText>
-        <Row wraps gap="md">
+        <Row wraps style={styles.facts}>
           <IconLabel
             icon="time-outline"
             label={eventTime.formatInterval(session)}
@@ -95,13 +61,21 @@ export function SessionHero({ session, isLive, isStarred, onToggleStar }) {
             color={colors.onAccent}
           />
         </Row>
-      </ScrollView>
-    </HeroCard>
+      </HeroCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  summary: { gap: spacing.sm },
-  actions: { marginHorizontal: -spacing.gutter, marginTop: spacing.xs },
+  frame: { marginTop: -spacing.md, marginHorizontal: -spacing.gutter },
+  // Covers the gap below the toolbar when iOS lets the content bounce.
+  overscrollFill: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '100%',
+    height: 600,
+  },
+  card: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  facts: { columnGap: spacing.md, rowGap: spacing.xs },
 });

@@ -14,6 +14,7 @@ import {
 import { useCurrentUser } from '../../../hooks/useAccount';
 import { useEventTime } from '../../../hooks/useEvent';
 import { colors, spacing, tones } from '../../../theme';
+import { isSpeakerOf } from '../../../utils/agenda';
 import { joinDetails } from '../../../utils/text';
 import { getMinutesBetween, hasStarted } from '../../../utils/time';
 import { formatSpeakers } from '../../agenda/components/SpeakerLine';
@@ -84,7 +85,7 @@ export function SessionHighlight({ session, now, onRate }) {
 function LiveActions({ session, onRate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSpeaker = session.speakerIds.includes(useCurrentUser().id);
+  const isSpeaker = isSpeakerOf(session, useCurrentUser().id);
   return (
     <Row wraps>
       <Button

@@ -14,7 +14,8 @@ import { useCurrentUser } from '../../../hooks/useAccount';
 import { useEventTime } from '../../../hooks/useEvent';
 import { useNow } from '../../../hooks/useNow';
 import { useMyRating } from '../../../hooks/useRatings';
-import { acceptsFeedback, canModerateSession } from '../../../utils/questions';
+import { isSpeakerOf } from '../../../utils/agenda';
+import { canModerateSession } from '../../../utils/questions';
 import { hasStarted, toMilliseconds } from '../../../utils/time';
 import { RatingDialog } from './RatingDialog';
 import { StarInput, Stars } from './Stars';
@@ -25,12 +26,9 @@ export function RatingCard({ session }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const [initialStars, setInitialStars] = useState(null);
-  if (!acceptsFeedback(session)) {
-    return null;
-  }
   return (
     <>
-      {!session.speakerIds.includes(user.id) && (
+      {!isSpeakerOf(session, user.id) && (
         <OwnRating session={session} onRate={setInitialStars} />
       )}
       {canModerateSession(user, session) && (

@@ -7,6 +7,7 @@ import { useUnsyncedLeadCount } from '../../../hooks/useLeadQueue';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useSessions } from '../../../hooks/useProgramme';
 import { tones } from '../../../theme';
+import { isSpeakerOf } from '../../../utils/agenda';
 
 const ICONS_BY_ROUTE = {
   MySessions: 'mic-outline',
@@ -41,9 +42,7 @@ function LinkRow({ routeName, ...rowProps }) {
 export function SummitMenu({ userId }) {
   const { t } = useTranslation();
   const { data: sessions = [] } = useSessions();
-  const isSpeaker = sessions.some(({ speakerIds }) =>
-    speakerIds.includes(userId),
-  );
+  const isSpeaker = sessions.some(session => isSpeakerOf(session, userId));
   return (
     <ListGroup title={t('me.menu.summit')}>
       {isSpeaker && (

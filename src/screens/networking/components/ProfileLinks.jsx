@@ -6,6 +6,7 @@ import { useEventTime } from '../../../hooks/useEvent';
 import { useExhibitor } from '../../../hooks/useExpo';
 import { useOpenMeetings } from '../../../hooks/useMeetings';
 import { useSessions } from '../../../hooks/useProgramme';
+import { isSpeakerOf } from '../../../utils/agenda';
 import { joinDetails } from '../../../utils/text';
 import { ExhibitorCard } from '../../expo/components/ExhibitorCard';
 
@@ -17,8 +18,8 @@ export function ProfileLinks({ profile }) {
   const { data: exhibitor } = useExhibitor(profile.exhibitorId);
   const { data: allSessions = [] } = useSessions();
   const sessions = allSessions.filter(
-    ({ speakerIds, status }) =>
-      speakerIds.includes(profile.id) && status !== 'cancelled',
+    session =>
+      isSpeakerOf(session, profile.id) && session.status !== 'cancelled',
   );
   const meetings = useOpenMeetings().filter(
     meeting => meeting.otherPerson.id === profile.id,
