@@ -16,7 +16,8 @@ const AuthContext = createContext(null);
 
 /** Holds the signed-in user's token. Renders `fallback` until the keychain has been read. */
 export function AuthProvider({ fallback, children }) {
-  const { tokenStore, storage, crashReporter } = useAdapters();
+  const { tokenStore, storage, files, pushGateway, crashReporter } =
+    useAdapters();
   // undefined while restoring, null when signed out.
   const [login, setLogin] = useState();
 
@@ -33,7 +34,12 @@ export function AuthProvider({ fallback, children }) {
     }
 
     async function clearLogin() {
-      const tasks = [tokenStore.clear, ...cleanups].map(async task => task());
+      const tasks = [
+        tokenStore.clear,
+        () => files.clear(),
+        () => pushGateway.clear(),
+        ...cleanups,
+      ].map(async task => task());
       activateLogin(null);
       await Promise.all(tasks).catch(crashReporter.reportError);
     }
@@ -55,7 +61,7 @@ export function AuthProvider({ fallback, children }) {
         return clearLogin();
       },
     };
-  }, [tokenStore, crashReporter]);
+  }, [tokenStore, files, pushGateway, crashReporter]);
 
   useEffect(() => {
     persistClockOffset(storage)

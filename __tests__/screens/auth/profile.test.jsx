@@ -40,6 +40,14 @@ describe('onboarding', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('signing out deletes the picked files', async () => {
+    const { adapters } = await renderApp({ user: NEW_USER });
+
+    await pressButton('Sign out');
+
+    expect(adapters.files.clear).toHaveBeenCalled();
+  });
+
   test('the step waits for a photo upload', async () => {
     await renderApp({
       user: NEW_USER,

@@ -1,6 +1,5 @@
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { EventInfoScreen } from './EventInfoScreen';
-import { FileCleanup } from './FileCleanup';
 import { MeScreen } from './MeScreen';
 import { ShareGraphicScreen } from './ShareGraphicScreen';
 
@@ -11,5 +10,4 @@ export const meArea = {
     EventInfo: EventInfoScreen,
     DeleteAccount: DeleteAccountScreen,
   },
-  BackgroundSync: FileCleanup,
 };

@@ -1,5 +1,3 @@
-import { useAdapters } from '../../contexts/AdaptersContext';
-import { useSignOutCleanup } from '../../contexts/AuthContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import {
   useNotificationPrompt,
@@ -14,7 +12,6 @@ import { useSocketEvent } from '../../hooks/useSocketEvent';
 import { joinDetails } from '../../utils/text';
 
 export function NotificationSync() {
-  const { pushGateway } = useAdapters();
   const { showToast } = useFeedback();
   const { data: settings } = useNotificationSettings();
   const addNotification = useAddNotification();
@@ -22,7 +19,6 @@ export function NotificationSync() {
   useNotificationPrompt();
   usePushRegistration();
   useReminderTaps();
-  useSignOutCleanup(() => pushGateway.clear());
 
   useSocketEvent('notification:new', notification => {
     const { id, kind, title, body } = notification;
