@@ -95,6 +95,32 @@ test('changed sessions and long text', async ({ openPhone, server }) => {
   await phone.captureScreen('agenda-speaker-long-text');
 });
 
+test('a speaker’s own sessions', async ({ openPhone, server }) => {
+  await server.setTime('10:50', 2);
+  const phone = await openPhone(LOGINS.speaker);
+  await phone.openTab('Agenda');
+  await phone.getByRole('checkbox', 'My schedule').click();
+  await phone.captureScreen('agenda-list-speaker');
+  await captureSession(
+    phone,
+    'Design a biomarker study',
+    'agenda-session-speaker',
+  );
+  await phone.setOnline(false);
+  await phone.captureScreen('agenda-session-offline');
+});
+
+test('no programme', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.secondAttendee, {
+    beforeLoad: newPhone => newPhone.respondWithEmptyList('/sessions'),
+  });
+  await phone.getText('Welcome to Health Summit').waitFor();
+  await phone.captureScreen('home-empty');
+  await phone.openTab('Agenda');
+  await phone.getText('The programme is on its way').waitFor();
+  await phone.captureScreen('agenda-list-no-programme');
+});
+
 test('empty schedule', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.secondExhibitor);
   await phone.openTab('Agenda');

@@ -78,3 +78,18 @@ test('first start while loading and after a failure', async ({ openPhone }) => {
   await phone.getText('That didn’t load').waitFor();
   await phone.captureScreen('auth-startup-error');
 });
+
+test('before the event is set up', async ({ openPhone, server }) => {
+  const phone = await openPhone(LOGINS.attendee, {
+    beforeLoad: ({ page }) =>
+      page.route(`${server.url}/event`, async route =>
+        route.fulfill({
+          response: await route.fetch(),
+          status: 404,
+          json: { code: 'event_not_configured' },
+        }),
+      ),
+  });
+  await phone.getText('The event is being prepared').waitFor();
+  await phone.captureScreen('auth-event-pending');
+});

@@ -88,6 +88,7 @@ test('exhibitor editor', async ({ openPhone }) => {
   await phone.getField('Search exhibitors and products').fill('helix');
   await phone.pressButton(/^Helix Labs/);
   await phone.getButton('Delete exhibitor').scrollIntoViewIfNeeded();
+  await phone.getByRole('alert').waitFor({ state: 'hidden' });
   await phone.captureScreen('expo-organizer-team');
 
   await phone.pressButton('Delete exhibitor');

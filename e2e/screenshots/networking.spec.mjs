@@ -23,7 +23,7 @@ test('matches and directory', async ({ openPhone }) => {
   await phone.captureScreen('networking-directory-search');
 
   await phone.getField('Search name, job or company').fill('xxyyzz');
-  await phone.captureScreen('networking-directory-empty');
+  await phone.captureScreen('networking-directory-no-results');
 });
 
 test('matches without an opt-in', async ({ openPhone }) => {
@@ -41,6 +41,18 @@ test('matches without an opt-in', async ({ openPhone }) => {
   await openScreenFor(phone, 'Profile', 'Henrik Berg');
   await phone.getText('Edit my profile').waitFor();
   await phone.captureScreen('networking-profile-join');
+});
+
+test('nobody else', async ({ openPhone }) => {
+  const phone = await openPhone(LOGINS.attendee);
+  await phone.respondWithEmptyList('/matches');
+  await phone.respondWithEmptyList('/directory');
+  await phone.openTab('Networking');
+  await phone.getText('No suggestions yet').waitFor();
+  await phone.captureScreen('networking-matches-empty');
+  await phone.pressButton('Browse the directory');
+  await phone.getText('Nobody else is here yet').waitFor();
+  await phone.captureScreen('networking-directory-empty');
 });
 
 test('profiles', async ({ openPhone, server }) => {

@@ -13,6 +13,7 @@ test('passkeys', async ({ openPhone }) => {
 
   await phone.getButton('Add a passkey').last().click();
   await phone.getButton('Remove Passkey').waitFor();
+  await phone.getText('Passkey added').waitFor({ state: 'hidden' });
   await phone.captureScreen('passkeys-list');
 
   await phone.pressButton('Remove Passkey');

@@ -191,6 +191,8 @@ export class Phone {
 
   /** Captures `name`-large-text with every text and input at 150%, as with the phone's text size. */
   async captureWithLargeText(name) {
+    // Text that is rendered after the stylesheet keeps its size.
+    await this.page.waitForTimeout(SETTLE_TIME_MS);
     const stylesheet = await this.page.addStyleTag({
       content: await this.page.evaluate(createLargeTextCss),
     });

@@ -48,9 +48,9 @@ test('an organizer adds an exhibitor, whose new staff then edit the stand', asyn
   await organizer.openScreen('OrganizerExhibitors');
   await organizer.pressButton('Add exhibitor');
   const fileChooser = organizer.page.waitForEvent('filechooser');
-  await organizer.pressButton('Add a photo');
+  await organizer.pressButton('Add a logo');
   await (await fileChooser).setFiles(LOGO_PATH);
-  await organizer.getButton('Change photo').waitFor();
+  await organizer.getButton('Change logo').waitFor();
   await organizer.getField('Company name').fill('Aardvark Bio');
   await organizer.pressButton('Add a team member');
   const picker = organizer.page.getByRole('dialog');

@@ -10,7 +10,10 @@ export function CountBadge({ count, color = colors.badge, style }) {
     return null;
   }
   return (
-    <View style={[styles.badge, { backgroundColor: color }, style]}>
+    <View
+      testID="count-badge"
+      style={[styles.badge, { backgroundColor: color }, style]}
+    >
       <AppText
         variant="label"
         color={colors.onAccent}

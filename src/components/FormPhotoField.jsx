@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useUploadPhoto } from '../hooks/useAccount';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { FieldError } from './FieldFrame';
 import { Column, Row } from './Layout';
@@ -15,7 +14,7 @@ import { Notice } from './Notice';
  * Picks and uploads an image, and holds its URL. A failed upload keeps the
  * previous one. `renderPreview(url)` draws the current image.
  */
-export function FormPhotoField({ control, name, label, renderPreview }) {
+export function FormPhotoField({ control, name, isLogo, renderPreview }) {
   const { t } = useTranslation();
   const { permissions, photoPicker } = useAdapters();
   const { showError } = useFeedback();
@@ -38,14 +37,15 @@ export function FormPhotoField({ control, name, label, renderPreview }) {
     <Column gap="md">
       <Row gap="gutter">
         {renderPreview(field.value)}
-        <Column fills gap="xs">
-          {Boolean(label) && <AppText variant="control">{label}</AppText>}
+        <Column fills>
           <Row wraps>
             <Button
               variant="secondary"
               isCompact
               icon="image-outline"
-              label={t(field.value ? 'common.changePhoto' : 'common.addPhoto')}
+              label={t(field.value ? 'common.changePhoto' : 'common.addPhoto', {
+                context: isLogo ? 'logo' : undefined,
+              })}
               isBusy={upload.isPending}
               onPress={() => choosePhoto().catch(showError)}
             />

@@ -27,7 +27,7 @@ export function Header({ title, action, onBack, children }) {
       <BackButton onPress={onBack} />
       <View style={styles.content}>
         {children ?? (
-          <AppText role="heading" variant="header" numberOfLines={1} isCentered>
+          <AppText role="heading" variant="header" numberOfLines={2} isCentered>
             {title}
           </AppText>
         )}
@@ -52,6 +52,7 @@ export function TabHeader({ title, children }) {
 const styles = StyleSheet.create({
   header: {
     minHeight: 52,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { useRegisterLoadFailure } from '../contexts/LoadFailureContext';
 import { spacing, tones } from '../theme';
 import { getErrorMessage } from '../utils/errorMessages';
 import { EmptyState } from './EmptyState';
+import { useBottomInset } from './Screen';
 import { ListSkeleton } from './Skeleton';
 
 /**
- * Renders `children(data)` once `query` has data, even stale, and otherwise its
- * loading, offline or error state. `isPadded` adds the gutter that a `Screen` lacks.
+ * Renders `children(data)` once `query` has data, even stale, and otherwise its loading,
+ * offline or error state. `isPadded` adds the gutter and the scrolling that a `Screen` lacks.
  */
 export function QueryView({
   query,
@@ -19,39 +21,44 @@ export function QueryView({
   if (query.data !== undefined) {
     return children(query.data);
   }
+  const status =
+    query.isPaused || query.error ? <LoadFailure query={query} /> : skeleton;
+  return isPadded ? <PaddedScrollView>{status}</PaddedScrollView> : status;
+}
+
+function PaddedScrollView({ children }) {
+  const paddingBottom = useBottomInset() + spacing.gutter;
   return (
-    <View style={isPadded && styles.padded}>
-      <QueryStatus query={query} skeleton={skeleton} />
-    </View>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
-function QueryStatus({ query, skeleton }) {
+function LoadFailure({ query }) {
   const { t } = useTranslation();
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone={tones.pending}
-        title={t('common.offline')}
-        body={t('common.offlineBody')}
-      />
-    );
-  }
-  if (query.error) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone={tones.danger}
-        title={t('common.loadFailed')}
-        body={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-      />
-    );
-  }
-  return skeleton;
+  useRegisterLoadFailure();
+  return query.isPaused ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone={tones.pending}
+      title={t('common.offline')}
+      body={t('common.offlineBody')}
+    />
+  ) : (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone={tones.danger}
+      title={t('common.loadFailed')}
+      body={getErrorMessage(query.error)}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  padded: { flex: 1, padding: spacing.gutter, overflow: 'hidden' },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '../contexts/AdaptersContext';
+import { LoadFailureContext } from '../contexts/LoadFailureContext';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { colors, spacing } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -83,7 +84,10 @@ export function ScrollScreen({
   );
 }
 
-/** With `hasDarkHeader`, the status bar is light and `header` must pad for it. */
+/**
+ * With `hasDarkHeader`, the status bar is light and `header` must pad for it.
+ * A load failure among `children` replaces the connection banner, which would repeat it.
+ */
 function ScreenFrame({
   header,
   hasDarkHeader,
@@ -94,12 +98,17 @@ function ScreenFrame({
   const { StatusBar } = useAdapters();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [failureCount, setFailureCount] = useState(0);
   return (
     <View style={[styles.frame, !hasDarkHeader && { paddingTop: insets.top }]}>
       {background}
       {header}
-      <ConnectionBanner offlineMessage={offlineMessage} />
-      {children}
+      {failureCount === 0 && (
+        <ConnectionBanner offlineMessage={offlineMessage} />
+      )}
+      <LoadFailureContext value={setFailureCount}>
+        {children}
+      </LoadFailureContext>
       {isFocused && (
         <StatusBar
           barStyle={hasDarkHeader ? 'light-content' : 'dark-content'}

@@ -58,7 +58,54 @@ export function ListSkeleton({ rowCount = 5 }) {
   );
 }
 
+/** Cards with lines of text. */
+export function TextListSkeleton({ rowCount = 4 }) {
+  return (
+    <Skeleton>
+      {Array.from({ length: rowCount }, (_item, index) => (
+        <TextCardPlaceholder key={index} />
+      ))}
+    </Skeleton>
+  );
+}
+
+/** A hero card of `heroHeight` above two cards of text. */
+export function DetailSkeleton({ heroHeight = 160 }) {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={heroHeight} radius={radii.hero} />
+      <TextCardPlaceholder />
+      <TextCardPlaceholder />
+    </Skeleton>
+  );
+}
+
+/** Labelled fields. */
+export function FormSkeleton({ fieldCount = 4 }) {
+  return (
+    <Skeleton>
+      {Array.from({ length: fieldCount }, (_item, index) => (
+        <Column key={index} gap="sm" style={styles.field}>
+          <SkeletonBlock width="30%" height={14} />
+          <SkeletonBlock height={50} radius={radii.control} />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}
+
+function TextCardPlaceholder() {
+  return (
+    <Card gap="md">
+      <SkeletonBlock width="30%" height={14} />
+      <SkeletonBlock width="100%" />
+      <SkeletonBlock width="70%" />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
+  field: { marginTop: spacing.xs },
   block: { backgroundColor: colors.controlBorder },
 });

@@ -8,7 +8,11 @@ import { Card } from './Card';
 export function StatTile({ label, value }) {
   return (
     <Card accessible style={styles.tile}>
-      <AppText variant="overline" maxFontSizeMultiplier={1.1}>
+      <AppText
+        testID="stat-label"
+        variant="overline"
+        maxFontSizeMultiplier={1.1}
+      >
         {label}
       </AppText>
       <AppText variant="heading">{value}</AppText>
@@ -23,6 +27,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 2,
     padding: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radii.tile,
   },
 });

@@ -20,7 +20,7 @@ export function TextField({
 }) {
   const accent = useAccent();
   const [isFocused, setIsFocused] = useState(false);
-  const { multiline, value } = inputProps;
+  const { multiline, readOnly, value } = inputProps;
   const counter = multiline && maxLength && `${[...value].length}/${maxLength}`;
 
   return (
@@ -36,6 +36,7 @@ export function TextField({
         style={[
           styles.input,
           multiline && styles.multiline,
+          readOnly && styles.readOnly,
           isFocused && { borderColor: accent.color },
           error && styles.invalid,
         ]}
@@ -80,5 +81,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
+  readOnly: { color: colors.secondaryOnTint, backgroundColor: colors.muted },
   invalid: { borderColor: tones.danger.color },
 });

@@ -31,6 +31,7 @@ export * from './OptionSheet';
 export * from './PersonRow';
 export * from './ProgressBar';
 export * from './QueryView';
+export * from './RefusableQueryView';
 export * from './Screen';
 export * from './SearchField';
 export * from './SectionHeader';

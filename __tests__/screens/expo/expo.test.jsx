@@ -91,7 +91,7 @@ test('the stand cannot be saved while its logo uploads', async () => {
     responses: { 'POST /media': () => new Promise(() => {}) },
   });
 
-  await pressButton(/photo/);
+  await pressButton(/logo/);
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

@@ -8,6 +8,7 @@ import {
   Header,
   QueryView,
   Screen,
+  TextListSkeleton,
 } from '../../components';
 import { useCalendarExport } from '../../hooks/useCalendarExport';
 import { useDayPlan, useDayPlanQuery } from '../../hooks/useDayPlan';
@@ -42,7 +43,7 @@ export function MyScheduleScreen({ navigation }) {
         )
       }
     >
-      <QueryView query={planQuery} isPadded>
+      <QueryView query={planQuery} skeleton={<TextListSkeleton />} isPadded>
         {() => (
           <CardList
             data={plan.filter(item => eventTime.getDay(item.start) === day)}

@@ -57,7 +57,7 @@ function EmptyWorkshops() {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="construct-outline"
+      icon="ticket-outline"
       title={t('agenda.empty.workshopsTitle')}
       body={t('agenda.empty.workshopsBody')}
       action={{

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Column,
+  DetailSkeleton,
   EmptyState,
   Header,
   PersonCard,
@@ -35,7 +36,7 @@ export function SessionDetailScreen({ navigation, route }) {
   }
   return (
     <ScrollScreen header={<Header title={t('agenda.session.title')} />}>
-      <QueryView query={sessionQuery}>
+      <QueryView query={sessionQuery} skeleton={<DetailSkeleton />}>
         {() => (
           <EmptyState
             icon="calendar-outline"
@@ -58,6 +59,7 @@ function SessionDetail({ session }) {
   const toggleStar = useToggleStar();
   const isStarred = useSchedule().starredIds.has(session.id);
   const isSpeaking = isSpeakerOf(session, useCurrentUser().id);
+  const isLive = isInProgress(session, now);
   const isActive = acceptsFeedback(session);
 
   return (
@@ -77,10 +79,12 @@ function SessionDetail({ session }) {
       }
       footer={
         isActive &&
-        !hasEnded(session, now) && <SessionFooter session={session} />
+        !hasEnded(session, now) && (
+          <SessionFooter session={session} isLive={isLive} />
+        )
       }
     >
-      <SessionHero session={session} isLive={isInProgress(session, now)} />
+      <SessionHero session={session} isLive={isLive} />
       <SessionNotices session={session} />
       {session.speakers.map(speaker => (
         <PersonCard

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Avatar,
-  Button,
   Card,
+  DetailSkeleton,
   EmptyState,
   Header,
   QueryView,
@@ -18,6 +18,7 @@ import { useSessionRowProps } from '../../hooks/useSessionRowProps';
 import { spacing } from '../../theme';
 import { isSpeakerOf } from '../../utils/agenda';
 import { joinDetails } from '../../utils/text';
+import { ContactButtons } from '../networking/components/ContactButtons';
 import { SessionRow } from './components/SessionRow';
 
 /** Built from the cached programme, so that it opens offline. */
@@ -37,16 +38,13 @@ export function SpeakerProfileScreen({ navigation, route }) {
       header={<Header title={t('agenda.speaker.title')} />}
       footer={
         speaker &&
-        userId !== currentUser.id && (
-          <Button
-            icon="people-outline"
-            label={t('agenda.speaker.connect')}
-            onPress={() => navigation.push('Profile', { userId })}
-          />
-        )
+        userId !== currentUser.id && <ContactButtons person={speaker} />
       }
     >
-      <QueryView query={sessionsQuery}>
+      <QueryView
+        query={sessionsQuery}
+        skeleton={<DetailSkeleton heroHeight={220} />}
+      >
         {() =>
           speaker ? (
             <>

@@ -7,6 +7,7 @@ import {
   AppText,
   Button,
   Column,
+  FieldError,
   ProgressBar,
   Row,
   ScrollScreen,
@@ -76,20 +77,28 @@ export function OnboardingScreen() {
       key={step}
       contentStyle={styles.content}
       footer={
-        <Row>
-          <Button
-            variant="neutral"
-            label={t(stepIndex > 0 ? 'common.back' : 'common.signOut')}
-            onPress={stepIndex > 0 ? showPreviousStep : signOut}
+        <>
+          {/* In the footer, because a small screen has its switch below the fold. */}
+          <FieldError
+            message={
+              isLastStep && form.formState.errors.acceptsCodeOfConduct?.message
+            }
           />
-          <Button
-            fills
-            label={t(`auth.onboarding.${isLastStep ? 'finish' : 'continue'}`)}
-            disabled={isUploadingPhoto}
-            isBusy={completeOnboarding.isPending}
-            onPress={submitStep}
-          />
-        </Row>
+          <Row>
+            <Button
+              variant="neutral"
+              label={t(stepIndex > 0 ? 'common.back' : 'common.signOut')}
+              onPress={stepIndex > 0 ? showPreviousStep : signOut}
+            />
+            <Button
+              fills
+              label={t(`auth.onboarding.${isLastStep ? 'finish' : 'continue'}`)}
+              disabled={isUploadingPhoto}
+              isBusy={completeOnboarding.isPending}
+              onPress={submitStep}
+            />
+          </Row>
+        </>
       }
     >
       <Column gap="sm">

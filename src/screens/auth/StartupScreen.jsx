@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, ScrollScreen, TabHeader } from '../../components';
+import {
+  DetailSkeleton,
+  QueryView,
+  ScrollScreen,
+  TabHeader,
+} from '../../components';
 
 /** Shows the state of `query` while the account and the event are not yet cached. */
 export function StartupScreen({ query }) {
@@ -10,7 +15,9 @@ export function StartupScreen({ query }) {
       header={<TabHeader title={t('common.appName')} />}
       offlineMessage={t('common.offline')}
     >
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<DetailSkeleton heroHeight={210} />}>
+        {() => null}
+      </QueryView>
     </ScrollScreen>
   );
 }

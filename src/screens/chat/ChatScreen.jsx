@@ -54,7 +54,7 @@ export function ChatScreen({ navigation }) {
           <ConversationList
             conversations={conversations}
             searchText={searchText.trim()}
-            onFindPeople={() => openNetworking('suggested')}
+            onOpenNetworking={openNetworking}
             onRefresh={query.refetch}
           />
         )}
@@ -66,7 +66,7 @@ export function ChatScreen({ navigation }) {
 function ConversationList({
   conversations,
   searchText,
-  onFindPeople,
+  onOpenNetworking,
   onRefresh,
 }) {
   const { t } = useTranslation();
@@ -88,6 +88,10 @@ function ConversationList({
             icon="search-outline"
             title={t('chat.noResultsTitle')}
             body={t('chat.noResultsBody')}
+            action={{
+              label: t('chat.openDirectory'),
+              onPress: () => onOpenNetworking('directory'),
+            }}
           />
         }
       />
@@ -109,7 +113,10 @@ function ConversationList({
           icon="chatbubbles-outline"
           title={t('chat.noDirectTitle')}
           body={t('chat.noDirectBody')}
-          action={{ label: t('chat.findPeople'), onPress: onFindPeople }}
+          action={{
+            label: t('chat.findPeople'),
+            onPress: () => onOpenNetworking('suggested'),
+          }}
         />
       }
     />

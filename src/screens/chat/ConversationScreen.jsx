@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   BottomSheet,
-  EmptyState,
   Header,
   IconButton,
   PersonRow,
-  QueryView,
+  RefusableQueryView,
   Screen,
+  ScrollScreen,
 } from '../../components';
 import { useConversation, useConversations } from '../../hooks/useChat';
-import { colors, spacing, tones } from '../../theme';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { colors } from '../../theme';
 import { ClosedNotice } from './components/ClosedNotice';
 import { ConversationRow } from './components/ConversationRow';
 import { MessageComposer } from './components/MessageComposer';
@@ -34,14 +32,7 @@ export function ConversationScreen({ route }) {
   const conversation = query.data ?? summary;
 
   if (!conversation) {
-    return (
-      <Screen
-        header={<Header title={t('chat.message')} />}
-        offlineMessage={t('common.offline')}
-      >
-        <UnavailableConversation query={query} />
-      </Screen>
-    );
+    return <UnavailableConversation query={query} />;
   }
   return (
     <Screen
@@ -64,24 +55,26 @@ export function ConversationScreen({ route }) {
 function UnavailableConversation({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (query.error?.status !== 403) {
-    return <QueryView query={query} skeleton={<ThreadSkeleton />} isPadded />;
-  }
+  const editProfileAction = {
+    label: t('chat.editProfile'),
+    onPress: () => navigation.navigate('EditProfile'),
+  };
   return (
-    <View style={styles.refusal}>
-      <EmptyState
-        icon="lock-closed-outline"
-        tone={tones.neutral}
-        title={t('chat.closedTitle')}
-        body={getErrorMessage(query.error)}
-        action={
-          query.error.code === 'sender_not_networking' && {
-            label: t('chat.editProfile'),
-            onPress: () => navigation.navigate('EditProfile'),
-          }
+    <ScrollScreen
+      header={<Header title={t('chat.message')} />}
+      offlineMessage={t('common.offline')}
+    >
+      <RefusableQueryView
+        query={query}
+        skeleton={<ThreadSkeleton />}
+        refusalTitle={t('chat.closedTitle')}
+        refusalAction={
+          query.error?.code === 'sender_not_networking'
+            ? editProfileAction
+            : undefined
         }
       />
-    </View>
+    </ScrollScreen>
   );
 }
 
@@ -120,7 +113,3 @@ function ConversationHeader({ conversation }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  refusal: { padding: spacing.gutter },
-});

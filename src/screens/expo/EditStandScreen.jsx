@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '../../components';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useUpdateOwnStand } from '../../hooks/useExpo';
 import { ExhibitorForm } from './components/ExhibitorForm';
@@ -11,7 +12,11 @@ export function EditStandScreen() {
   const update = useUpdateOwnStand();
   const title = t('expo.form.editStand');
   return (
-    <ExhibitorQueryView exhibitorId={exhibitorId} title={title}>
+    <ExhibitorQueryView
+      exhibitorId={exhibitorId}
+      title={title}
+      skeleton={<FormSkeleton />}
+    >
       {exhibitor => (
         <ExhibitorForm title={title} exhibitor={exhibitor} mutation={update} />
       )}

@@ -6,6 +6,7 @@ import {
   Avatar,
   Button,
   Card,
+  DetailSkeleton,
   Header,
   Icon,
   ListGroup,
@@ -28,6 +29,7 @@ export function ExhibitorDetailScreen({ route }) {
     <ExhibitorQueryView
       exhibitorId={route.params.exhibitorId}
       title={t('expo.detail.title')}
+      skeleton={<DetailSkeleton />}
     >
       {exhibitor => <ExhibitorDetail exhibitor={exhibitor} />}
     </ExhibitorQueryView>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { useSaveExhibitor } from '../../hooks/useExpo';
 import { ExhibitorForm } from './components/ExhibitorForm';
@@ -29,7 +30,11 @@ export function ExhibitorEditorScreen({ route }) {
   return isNew ? (
     renderForm()
   ) : (
-    <ExhibitorQueryView exhibitorId={exhibitorId} title={title}>
+    <ExhibitorQueryView
+      exhibitorId={exhibitorId}
+      title={title}
+      skeleton={<FormSkeleton />}
+    >
       {renderForm}
     </ExhibitorQueryView>
   );

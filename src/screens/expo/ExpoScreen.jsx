@@ -33,17 +33,19 @@ export function ExpoScreen() {
             value={filters.searchText}
             onChangeText={searchText => setFilters({ ...filters, searchText })}
           />
-          <ChipScroller>
-            {chips.map(({ id, name }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={name}
-                isSelected={id === filters.categoryId}
-                onPress={() => setFilters({ ...filters, categoryId: id })}
-              />
-            ))}
-          </ChipScroller>
+          {categories.length > 0 && (
+            <ChipScroller>
+              {chips.map(({ id, name }) => (
+                <Chip
+                  key={id}
+                  role="radio"
+                  label={name}
+                  isSelected={id === filters.categoryId}
+                  onPress={() => setFilters({ ...filters, categoryId: id })}
+                />
+              ))}
+            </ChipScroller>
+          )}
         </>
       }
     >

@@ -6,6 +6,7 @@ import {
   Card,
   CardList,
   Column,
+  EmptyState,
   Header,
   Notice,
   QueryView,
@@ -102,6 +103,15 @@ function StandList({ exhibitors, selectedStand, onSelectStand }) {
         />
       )}
       ListHeaderComponent={selectedStand ? selection : undefined}
+      ListEmptyComponent={
+        exhibitors.length === 0 ? (
+          <EmptyState
+            icon="storefront-outline"
+            title={t('expo.map.empty')}
+            body={t('expo.map.emptyBody')}
+          />
+        ) : undefined
+      }
     />
   );
 }

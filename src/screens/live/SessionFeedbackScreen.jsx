@@ -5,6 +5,7 @@ import {
   Card,
   CardList,
   Column,
+  DetailSkeleton,
   QueryView,
   Screen,
   SectionHeader,
@@ -29,7 +30,7 @@ export function SessionFeedbackScreen({ route }) {
         />
       }
     >
-      <QueryView query={summaryQuery} isPadded>
+      <QueryView query={summaryQuery} skeleton={<DetailSkeleton />} isPadded>
         {summary => (
           <CardList
             data={summary.comments}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  FormSkeleton,
   FormTextField,
   Header,
-  ListSkeleton,
+  isRefused,
   Notice,
   PersonCard,
+  RefusableQueryView,
   ScrollScreen,
 } from '../../components';
 import { useFeedback } from '../../contexts/FeedbackContext';
@@ -20,7 +22,6 @@ import { tones } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { hasStarted } from '../../utils/time';
 import { getChosenPlace, PlaceField } from './components/PlaceField';
-import { isRefused, RefusableQueryView } from './components/RefusableQueryView';
 import { SlotPicker } from './components/SlotPicker';
 
 const DEFAULT_VALUES = {
@@ -103,7 +104,7 @@ export function MeetingRequestScreen({ navigation, route }) {
     >
       <RefusableQueryView
         query={query}
-        skeleton={<ListSkeleton rowCount={3} />}
+        skeleton={<FormSkeleton />}
         refusalTitle={t('networking.request.unavailable')}
       >
         {({ invitee, places }) => (

@@ -5,22 +5,21 @@ import {
   AppText,
   Button,
   Card,
+  DetailSkeleton,
   Header,
+  isRefused,
   Notice,
+  RefusableQueryView,
   ScrollScreen,
-  Skeleton,
-  SkeletonBlock,
 } from '../../components';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useProfile } from '../../hooks/useNetworking';
-import { radii } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { BlockButton } from '../chat/components/BlockButton';
 import { BusinessCard } from './components/BusinessCard';
 import { ContactButtons } from './components/ContactButtons';
 import { ProfileInterests } from './components/ProfileInterests';
 import { ProfileLinks } from './components/ProfileLinks';
-import { isRefused, RefusableQueryView } from './components/RefusableQueryView';
 
 export function ProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -48,7 +47,7 @@ export function ProfileScreen({ navigation, route }) {
     >
       <RefusableQueryView
         query={query}
-        skeleton={<ProfileSkeleton />}
+        skeleton={<DetailSkeleton heroHeight={220} />}
         refusalTitle={t('networking.profile.unavailable')}
       >
         {profile => (
@@ -92,17 +91,4 @@ function Refusals({ profile }) {
     onPress: () => navigation.navigate('EditProfile'),
   };
   return message ? <Notice message={message} action={action} /> : null;
-}
-
-function ProfileSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock width="100%" height={220} radius={radii.hero} />
-      <Card gap="md">
-        <SkeletonBlock width="25%" height={14} />
-        <SkeletonBlock width="100%" />
-        <SkeletonBlock width="70%" />
-      </Card>
-    </Skeleton>
-  );
 }

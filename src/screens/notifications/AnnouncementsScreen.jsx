@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
   Tag,
+  TextListSkeleton,
 } from '../../components';
 import { useAnnouncements } from '../../hooks/useAnnouncements';
 import { tones } from '../../theme';
@@ -30,7 +31,7 @@ export function AnnouncementsScreen({ navigation }) {
         />
       }
     >
-      <QueryView query={query} isPadded>
+      <QueryView query={query} skeleton={<TextListSkeleton />} isPadded>
         {announcements => (
           <CardList
             data={announcements}

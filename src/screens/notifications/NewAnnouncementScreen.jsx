@@ -7,6 +7,7 @@ import {
   Chip,
   ChipGroup,
   FieldFrame,
+  FormSkeleton,
   FormSwitchRow,
   FormTextField,
   Header,
@@ -81,7 +82,10 @@ export function NewAnnouncementScreen({ navigation }) {
         )
       }
     >
-      <QueryView query={audiencesQuery}>
+      <QueryView
+        query={audiencesQuery}
+        skeleton={<FormSkeleton fieldCount={3} />}
+      >
         {audiences => (
           <>
             <FieldFrame label={t('notifications.compose.audience')}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  DetailSkeleton,
   EmptyState,
   Header,
   ListGroup,
@@ -35,7 +36,7 @@ export function PasskeysScreen() {
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton heroHeight={220} />}>
         {passkeys => (
           <>
             <EmptyState

@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { colors, spacing, tones } from '../../../theme';
 import { findClashes, formatTitles } from '../../../utils/dayPlan';
-import { isInProgress } from '../../../utils/time';
+import { hasEnded, isInProgress } from '../../../utils/time';
 import { SessionStatusTags } from './SessionStatusTags';
 import { TimeColumn } from './TimeColumn';
 
@@ -26,8 +26,9 @@ const TONES_BY_KIND = {
 export function PlanItemCard({ item, plan, now, showsDay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const clashes = item.isCancelled ? [] : findClashes(plan, item);
-  const tone = !item.isCancelled && TONES_BY_KIND[item.kind];
+  const isOver = item.isCancelled || hasEnded(item, now);
+  const clashes = isOver ? [] : findClashes(plan, item);
+  const tone = !isOver && TONES_BY_KIND[item.kind];
 
   function openItem() {
     if (item.session) {
@@ -45,6 +46,7 @@ export function PlanItemCard({ item, plan, now, showsDay }) {
         <Column fills gap="xs">
           <AppText
             variant="cardTitle"
+            color={isOver && colors.secondary}
             numberOfLines={3}
             style={item.isCancelled && styles.cancelledTitle}
           >

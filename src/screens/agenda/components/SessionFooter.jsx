@@ -8,28 +8,30 @@ import { useToggleStar } from '../../../hooks/useToggleStar';
 import { isSpeakerOf } from '../../../utils/agenda';
 import { WorkshopActions } from './WorkshopActions';
 
-/** The main action of `session`: its questions for a speaker, otherwise a seat or a star. */
-export function SessionFooter({ session }) {
+/** The main action of `session`: its questions for a speaker or while it is live, otherwise a seat or a star. */
+export function SessionFooter({ session, isLive }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const toggleStar = useToggleStar();
   const { starredIds, reservedIds } = useSchedule();
+  const isSpeaking = isSpeakerOf(session, user.id);
+  const isWorkshop = session.type === 'workshop';
 
-  // A speaker who holds a seat must still be able to cancel it.
-  if (isSpeakerOf(session, user.id) && !reservedIds.has(session.id)) {
+  // A workshop keeps its seat actions, except for a speaker who has no seat to cancel.
+  if (isWorkshop && (!isSpeaking || reservedIds.has(session.id))) {
+    return <WorkshopActions session={session} />;
+  }
+  if (isSpeaking || isLive) {
     return (
       <Button
         icon="chatbubble-ellipses-outline"
-        label={t('home.seeQuestions')}
+        label={t(isSpeaking ? 'home.seeQuestions' : 'home.ask')}
         onPress={() =>
           navigation.navigate('Questions', { sessionId: session.id })
         }
       />
     );
-  }
-  if (session.type === 'workshop') {
-    return <WorkshopActions session={session} />;
   }
   const isStarred = starredIds.has(session.id);
   return (

@@ -15,6 +15,7 @@ export function CodeStep({ email }) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const verifyCode = useVerifyCode();
+  const isRefused = verifyCode.error?.status === 401;
 
   function changeCode(nextCode) {
     setCode(nextCode);
@@ -38,11 +39,7 @@ export function CodeStep({ email }) {
           {email}
         </AppText>
       </Column>
-      <CodeInput
-        value={code}
-        hasError={verifyCode.isError}
-        onChange={changeCode}
-      />
+      <CodeInput value={code} hasError={isRefused} onChange={changeCode} />
       <FieldError
         message={verifyCode.error && getErrorMessage(verifyCode.error)}
         isCentered
@@ -56,7 +53,7 @@ export function CodeStep({ email }) {
         />
         <ResendButton
           email={email}
-          skipsDelay={verifyCode.error?.status === 401}
+          skipsDelay={isRefused}
           onSent={() => changeCode('')}
         />
       </Column>

@@ -6,7 +6,6 @@ import {
   AppText,
   BottomSheet,
   Button,
-  FieldError,
   ListGroup,
   ListRow,
   SwitchRow,
@@ -17,7 +16,7 @@ export function ConductField({ control }) {
   const { t } = useTranslation();
   const codeOfConduct = useEvent()?.codeOfConduct;
   const [isReading, setIsReading] = useState(false);
-  const { field, fieldState } = useController({
+  const { field } = useController({
     control,
     name: 'acceptsCodeOfConduct',
     rules: { required: t('auth.onboarding.conductRequired') },
@@ -41,7 +40,6 @@ export function ConductField({ control }) {
           />
         )}
       </ListGroup>
-      <FieldError message={fieldState.error?.message} />
       {isReading && (
         <BottomSheet
           title={t('auth.onboarding.conductTitle')}

@@ -83,7 +83,7 @@ export function ExhibitorForm({
       <FormPhotoField
         control={control}
         name="logoUrl"
-        label={t('expo.form.logo')}
+        isLogo
         renderPreview={logoUrl => (
           <ExhibitorLogo exhibitor={{ name, logoUrl }} size={72} />
         )}

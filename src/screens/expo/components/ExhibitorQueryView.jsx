@@ -10,7 +10,7 @@ import {
 import { useExhibitor } from '../../../hooks/useExpo';
 
 /** Renders the screen `children(exhibitor)`, or a screen named `title` that says why it cannot. */
-export function ExhibitorQueryView({ exhibitorId, title, children }) {
+export function ExhibitorQueryView({ exhibitorId, title, skeleton, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useExhibitor(exhibitorId);
@@ -19,13 +19,13 @@ export function ExhibitorQueryView({ exhibitorId, title, children }) {
   }
   return (
     <ScrollScreen header={<Header title={title} />} onRefresh={query.refetch}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={skeleton}>
         {() => (
           <EmptyState
             icon="storefront-outline"
             title={t('expo.detail.gone')}
             action={{
-              label: t('expo.detail.goBack'),
+              label: t('common.goBack'),
               onPress: () => navigation.goBack(),
             }}
           />

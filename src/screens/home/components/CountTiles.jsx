@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, IconTile, Row } from '../../../components';
 import { useUnreadMessageCount } from '../../../hooks/useChat';
 import { useMeetingCount } from '../../../hooks/useMeetings';
+import { spacing } from '../../../theme';
 
 export function CountTiles() {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ function CountTile({ icon, count, label, onPress }) {
         <IconTile icon={icon} />
         <Column fills>
           <AppText variant="heading">{count}</AppText>
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </AppText>
         </Column>
@@ -48,5 +49,5 @@ function CountTile({ icon, count, label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  tile: { flex: 1, paddingRight: spacing.xs },
 });

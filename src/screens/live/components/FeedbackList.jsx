@@ -8,6 +8,7 @@ import {
   QueryView,
   Row,
   Tag,
+  TextListSkeleton,
 } from '../../../components';
 import { useEventTime } from '../../../hooks/useEvent';
 import { useNow } from '../../../hooks/useNow';
@@ -37,7 +38,7 @@ export function FeedbackList({
   const now = useNow();
   const query = combineQueries(useSessions(), feedbackQuery);
   return (
-    <QueryView query={query} isPadded>
+    <QueryView query={query} skeleton={<TextListSkeleton />} isPadded>
       {([sessions, feedbackList]) => (
         <CardList
           data={selectItems(joinFeedback(sessions, feedbackList))}

@@ -23,7 +23,7 @@ export function MeetingActions({ meeting, group, clashes }) {
       title: t(`networking.meetings.${textKey}.title`),
       body: t(`networking.meetings.${textKey}.body`, { name }),
       confirmLabel: t(`networking.meetings.${textKey}.confirm`),
-      cancelLabel: t('networking.goBack'),
+      cancelLabel: t('common.goBack'),
       isDestructive: action !== 'accept',
       ...dialogOverrides,
     });

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.star,
   },
-  cornerDot: { position: 'absolute', top: 6, right: 6 },
+  cornerDot: { position: 'absolute', top: 4, right: 5 },
 });

@@ -25,6 +25,7 @@ export function Graphic({ ref, templateId, width }) {
   return (
     <View
       ref={ref}
+      testID="share-graphic"
       // Android would otherwise remove this view from the native tree, and the capture would fail.
       collapsable={false}
       style={[styles.frame, { width, height: CANVAS.height * scale }]}
