@@ -5,7 +5,7 @@ from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from flask import current_app, g, request
-from sqlalchemy import ColumnElement, Executable, bindparam, select
+from sqlalchemy import ColumnElement, Executable, bindparam, null, select
 
 from health_summit.accounts.models import IS_ACTIVE_USER, AccessToken, User
 from health_summit.accounts.tokens import decode_token_id
@@ -46,6 +46,10 @@ def prefetch_value(expression: ColumnElement[Any]) -> Callable[[ViewT], ViewT]:
         return view
 
     return mark_view
+
+
+# For a view that needs only `get_current_user_id`, and writes with a single statement.
+run_in_autocommit = prefetch_value(null())
 
 
 def authorize_request() -> None:

@@ -13,7 +13,7 @@ from health_summit.core.clock import get_now
 from health_summit.core.hashing import compute_keyed_hash
 from health_summit.core.jobs import enqueue_after_commit
 from health_summit.core.mail import send_mail
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.core.transaction import commit_transaction
 from health_summit.errors import ForbiddenError, UnauthorizedError
 from health_summit.extensions import celery, db
@@ -49,7 +49,9 @@ def send_sign_in_code(email: str) -> None:
     """Mail a new code to `email`. Earlier codes stay valid, because mail can arrive late."""
     user = get_registered_user(email)
     code_id = uuid4()
-    execute_write(INSERT_CODE, id=code_id, user_id=user.id, expires_at=get_now() + CODE_LIFETIME)
+    execute_statement(
+        INSERT_CODE, id=code_id, user_id=user.id, expires_at=get_now() + CODE_LIFETIME
+    )
     enqueue_after_commit(mail_sign_in_code, code_id, email)
 
 

@@ -10,7 +10,7 @@ from jwt import PyJWTError
 from sqlalchemy import ColumnElement, bindparam, delete
 
 from health_summit.accounts.models import AccessToken, SignInCode, User
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.errors import UnauthorizedError
 from health_summit.extensions import db
 from health_summit.realtime.emit import emit_after_commit, get_token_room
@@ -56,7 +56,7 @@ def revoke_user_access(user: User) -> None:
 
 
 def delete_sign_in_codes(user: User) -> None:
-    execute_write(DELETE_CODES, user_id=user.id)
+    execute_statement(DELETE_CODES, user_id=user.id)
 
 
 def delete_tokens(condition: ColumnElement[bool]) -> None:

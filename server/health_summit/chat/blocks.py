@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from health_summit.accounts.models import User
 from health_summit.accounts.service import get_user
 from health_summit.chat.models import Block
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.errors import ConflictError
 from health_summit.extensions import db
 from health_summit.realtime.emit import emit_after_commit, get_user_room
@@ -29,7 +29,7 @@ INSERT_BLOCK = insert(Block).on_conflict_do_nothing()
 
 def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
     """Return the users whom `user_id` has blocked, and those who have blocked `user_id`."""
-    return set(db.session.scalars(EITHER_DIRECTION_QUERY, {"user_id": user_id}))
+    return set(execute_statement(EITHER_DIRECTION_QUERY, user_id=user_id).scalars())
 
 
 def list_blocked_users(blocker: User) -> Sequence[User]:
@@ -39,7 +39,7 @@ def list_blocked_users(blocker: User) -> Sequence[User]:
 def block_user(blocker: User, blocked_id: UUID) -> None:
     if get_user(blocked_id).id == blocker.id:
         raise ConflictError("own_account", "A user cannot block their own account.")
-    execute_write(INSERT_BLOCK, blocker_id=blocker.id, blocked_id=blocked_id)
+    execute_statement(INSERT_BLOCK, blocker_id=blocker.id, blocked_id=blocked_id)
     emit_after_commit("blocks:changed", {}, get_user_room(blocker.id))
 
 

@@ -12,7 +12,7 @@ from health_summit.chat.permissions import (
     find_direct_message_refusal,
     require_direct_message_permission,
 )
-from health_summit.core.queries import execute_write, get_or_raise
+from health_summit.core.queries import execute_statement, get_or_raise
 from health_summit.errors import NotFoundError
 from health_summit.extensions import db
 
@@ -24,7 +24,7 @@ PAIR_QUERY = select(Conversation).filter_by(
 
 def create_general_conversation() -> None:
     """Insert General's row, which does not exist before its first use."""
-    execute_write(INSERT_CONVERSATION, id=GENERAL_CONVERSATION_ID)
+    execute_statement(INSERT_CONVERSATION, id=GENERAL_CONVERSATION_ID)
 
 
 def get_conversation(viewer: User, conversation_id: UUID) -> Conversation:
@@ -56,7 +56,7 @@ def open_direct_conversation(viewer: User, other_user_id: UUID) -> Conversation:
     if conversation := db.session.scalar(PAIR_QUERY, pair):
         return conversation
     require_direct_message_permission(viewer, other_user)
-    execute_write(INSERT_CONVERSATION, **pair)
+    execute_statement(INSERT_CONVERSATION, **pair)
     return db.session.scalars(PAIR_QUERY, pair).one()
 
 

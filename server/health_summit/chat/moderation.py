@@ -18,7 +18,7 @@ from health_summit.chat.models import (
 )
 from health_summit.chat.publishing import publish_changes
 from health_summit.core.clock import get_now
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.errors import ConflictError, NotFoundError
 from health_summit.extensions import db
 
@@ -82,7 +82,7 @@ def report_message(reporter: User, message_id: UUID, reason: ReportReason) -> No
         raise ConflictError("own_message", "A user cannot report their own message.")
     if message.status is MessageStatus.DELETED:
         return
-    execute_write(INSERT_REPORT, message_id=message_id, reporter_id=reporter.id, reason=reason)
+    execute_statement(INSERT_REPORT, message_id=message_id, reporter_id=reporter.id, reason=reason)
     if message.restored_at is None and count_reports(message) >= REPORT_COUNT_TO_HIDE:
         set_status(message, MessageStatus.HIDDEN)
 

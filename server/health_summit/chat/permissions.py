@@ -4,6 +4,7 @@ from sqlalchemy import Uuid, and_, bindparam, exists, or_, select
 
 from health_summit.accounts.models import User
 from health_summit.chat.models import Block, Conversation, Message
+from health_summit.core.queries import execute_statement
 from health_summit.errors import ForbiddenError
 from health_summit.extensions import db
 from health_summit.leads.models import ContactWithdrawal
@@ -35,8 +36,8 @@ def find_direct_message_refusal(sender: User, recipient: User) -> str | None:
 
 
 def find_block_refusal(sender: User, recipient: User) -> str | None:
-    parameters = {"sender_id": sender.id, "recipient_id": recipient.id}
-    blocker_ids = set(db.session.scalars(BLOCKER_IDS_QUERY, parameters))
+    rows = execute_statement(BLOCKER_IDS_QUERY, sender_id=sender.id, recipient_id=recipient.id)
+    blocker_ids = set(rows.scalars())
     if sender.id in blocker_ids:
         return "recipient_blocked"
     return "blocked_by_recipient" if blocker_ids else None

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
 from health_summit.chat.models import Conversation, ReadMark
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 
 NEW_MARK = insert(ReadMark)
 ADVANCE_MARK = NEW_MARK.on_conflict_do_update(
@@ -17,4 +17,6 @@ ADVANCE_MARK = NEW_MARK.on_conflict_do_update(
 def mark_read(user: User, conversation: Conversation, sequence: int) -> None:
     """Advance the mark of `user` to `sequence`. It never moves back or past the last message."""
     sequence = min(sequence, conversation.last_sequence)
-    execute_write(ADVANCE_MARK, user_id=user.id, conversation_id=conversation.id, sequence=sequence)
+    execute_statement(
+        ADVANCE_MARK, user_id=user.id, conversation_id=conversation.id, sequence=sequence
+    )

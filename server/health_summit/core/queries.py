@@ -25,8 +25,10 @@ def bind_any_id(name: str) -> ColumnElement[Any]:
     return any_(bindparam(name, type_=ARRAY(Uuid)))
 
 
-def execute_write(statement: Executable, **parameters: object) -> CursorResult[*tuple[Any, ...]]:
-    """Flush, and run an INSERT, UPDATE or DELETE `statement` that was built once, at import.
+def execute_statement(
+    statement: Executable, **parameters: object
+) -> CursorResult[*tuple[Any, ...]]:
+    """Flush, and run a `statement` that was built once, at import, and returns no models.
 
     It bypasses the ORM, which costs more than the statement itself, so loaded rows are not updated.
     """

@@ -18,7 +18,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from health_summit.core.compression import compress_bytes
 from health_summit.core.models import Base
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.core.transaction import commit_transaction, run_before_commit
 from health_summit.extensions import db
 from health_summit.realtime.emit import GENERAL_ROOM, emit_after_commit
@@ -80,7 +80,7 @@ def get_list_version(name: SharedList) -> UUID:
 
 def replace_list_version(name: SharedList) -> None:
     shard = random.randrange(VERSION_SHARD_COUNT)
-    execute_write(UPSERT_VERSION, name=name, shard=shard, version=uuid4())
+    execute_statement(UPSERT_VERSION, name=name, shard=shard, version=uuid4())
 
 
 def invalidate_list(name: SharedList) -> None:

@@ -10,7 +10,7 @@ from sqlalchemy.orm import selectinload
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import execute_write, get_or_raise
+from health_summit.core.queries import execute_statement, get_or_raise
 from health_summit.event.service import get_event
 from health_summit.expo.models import Exhibitor, StandView
 from health_summit.extensions import db
@@ -32,7 +32,7 @@ def record_stand_view(viewer: User, exhibitor_id: UUID) -> None:
     if viewer.exhibitor_id == exhibitor_id:
         return
     local_date = get_now().astimezone(get_event().zone).date()
-    execute_write(
+    execute_statement(
         INSERT_STAND_VIEW, exhibitor_id=exhibitor_id, user_id=viewer.id, viewed_on=local_date
     )
 

@@ -12,7 +12,7 @@ from sqlalchemy.orm import aliased
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import email_sharing_changed, user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import execute_write, get_or_raise
+from health_summit.core.queries import execute_statement, get_or_raise
 from health_summit.core.transaction import run_before_commit
 from health_summit.errors import ConflictError, NotFoundError
 from health_summit.expo.models import Exhibitor
@@ -55,7 +55,7 @@ def share_contact(user: User, exhibitor_id: UUID) -> None:
         exhibitor_id, user, source=LeadSource.SELF_SHARE, captured_at=get_now()
     )
     lead.self_shared_at = get_now()
-    execute_write(DELETE_WITHDRAWAL, exhibitor_id=exhibitor_id, user_id=user.id)
+    execute_statement(DELETE_WITHDRAWAL, exhibitor_id=exhibitor_id, user_id=user.id)
     storage.publish_lead_change(lead, is_new=is_new)
 
 
@@ -65,7 +65,7 @@ def withdraw_contact(user: User, exhibitor_id: UUID) -> None:
     lead = db.session.scalar(LOCKED_LEAD_QUERY, key)
     if lead is None:
         raise NotFoundError("Lead")
-    execute_write(INSERT_WITHDRAWAL, **key)
+    execute_statement(INSERT_WITHDRAWAL, **key)
     storage.publish_lead_change(lead)
 
 

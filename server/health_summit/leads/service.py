@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import RetiredBadgeCode, User
 from health_summit.core.clock import get_now
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.errors import ConflictError, NotFoundError
 from health_summit.extensions import db
 from health_summit.leads import storage
@@ -81,11 +81,15 @@ def delete_lead(staff: User, lead_id: UUID) -> None:
 
 def claim_operation(staff: User, operation_id: str) -> bool:
     """Record the operation. Return False if it is a replay, after waiting for the original."""
-    return execute_write(CLAIM_OPERATION, staff_id=staff.id, id=operation_id).first() is not None
+    return (
+        execute_statement(CLAIM_OPERATION, staff_id=staff.id, id=operation_id).first() is not None
+    )
 
 
 def link_operation(staff: User, operation_id: str, lead: Lead) -> None:
-    execute_write(LINK_OPERATION, sender_id=staff.id, operation_id=operation_id, lead_id=lead.id)
+    execute_statement(
+        LINK_OPERATION, sender_id=staff.id, operation_id=operation_id, lead_id=lead.id
+    )
 
 
 def get_replay_result(staff: User, operation_id: str) -> OperationResult:

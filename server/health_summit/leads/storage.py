@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
 from health_summit.core.clock import get_now
+from health_summit.core.queries import execute_statement
 from health_summit.extensions import db
 from health_summit.leads.models import Lead, LeadSource
 from health_summit.leads.queries import LEAD_AND_STAFF_QUERY, STAFF_IDS_QUERY
@@ -59,9 +60,8 @@ def publish_lead_change(lead: Lead, *, is_new: bool = False) -> Row[Any]:
     """Set `updated_at` of the locked `lead`, send it to the staff, and return what they see."""
     if not is_new:
         lead.updated_at = max(lead.updated_at, get_now())
-    db.session.flush()
     parameters = {"exhibitor_id": lead.exhibitor_id, "lead_id": lead.id}
-    visible_lead = db.session.execute(LEAD_AND_STAFF_QUERY, parameters).one()
+    visible_lead = execute_statement(LEAD_AND_STAFF_QUERY, **parameters).one()
     rooms = map(get_user_room, visible_lead.staff_ids)
     emit_after_commit("lead:changed", lead_schema.dump(visible_lead), *rooms)
     return visible_lead

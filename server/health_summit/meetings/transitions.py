@@ -10,7 +10,7 @@ from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.chat.blocks import get_blocked_user_ids
 from health_summit.core.clock import get_now
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.errors import ConflictError, ForbiddenError, NotFoundError
 from health_summit.extensions import db
 from health_summit.meetings.locks import lock_meeting_users, lock_users, select_locked_meetings
@@ -106,7 +106,7 @@ def change_status(
     meeting: Meeting, status: MeetingStatus, notice: MeetingNotice, actor: User
 ) -> None:
     if meeting.status is MeetingStatus.ACCEPTED:
-        execute_write(DELETE_BOOKINGS, meeting_id=meeting.id)
+        execute_statement(DELETE_BOOKINGS, meeting_id=meeting.id)
     meeting.status = status
     meeting.updated_at = get_now()
     publish_meeting_change(meeting, notice, actor)

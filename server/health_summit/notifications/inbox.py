@@ -6,7 +6,7 @@ from sqlalchemy import Uuid, and_, bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.extensions import db
 from health_summit.notifications.models import Notification, NotificationRead, NotificationSettings
 from health_summit.notifications.schemas import MAX_INBOX_SIZE
@@ -56,7 +56,7 @@ def list_notifications(user: User) -> Sequence[object]:
 
 def mark_notifications_read(user: User, notification_ids: Sequence[str]) -> None:
     """Mark `notification_ids` as read. An id that is not in the inbox of `user` is ignored."""
-    execute_write(INSERT_READS, reader_id=user.id, reader_role=user.role, ids=notification_ids)
+    execute_statement(INSERT_READS, reader_id=user.id, reader_role=user.role, ids=notification_ids)
 
 
 def erase_notifications(user: User) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from health_summit.accounts.models import IS_ACTIVE_USER, User
 from health_summit.core.clock import get_now
 from health_summit.core.mail import send_mail_after_commit
-from health_summit.core.queries import bind_any_id, execute_write
+from health_summit.core.queries import bind_any_id, execute_statement
 from health_summit.notifications.models import Audience, Notification, NotificationKind
 from health_summit.notifications.push import push_after_commit
 from health_summit.notifications.schemas import NotificationSchema
@@ -84,7 +84,7 @@ def deliver_copies(
     Users who already have a notification with its `id` are skipped. Returns the others' ids.
     """
     values = {f"new_{column.key}": getattr(template, column.key) for column in COPIED_COLUMNS}
-    user_ids = execute_write(copy_statement, **values, **parameters).scalars().all()
+    user_ids = execute_statement(copy_statement, **values, **parameters).scalars().all()
     publish_notification(template, user_ids)
     return user_ids
 

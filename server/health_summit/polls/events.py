@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, exists, select
 
 from health_summit.accounts.access import get_current_user
 from health_summit.accounts.models import Role, User
+from health_summit.core.queries import execute_statement
 from health_summit.errors import ForbiddenError
 from health_summit.extensions import db
 from health_summit.polls.models import Poll, PollStatus, Vote
@@ -38,7 +39,7 @@ def watch_poll(payload: dict[str, Any]) -> object:
     Speakers and organizers join no room, so they stop receiving results when they lose the role.
     """
     user, poll_id = get_current_user(), payload["poll_id"]
-    if db.session.scalar(HAS_VOTED_QUERY, {"poll_id": poll_id, "user_id": user.id}):
+    if execute_statement(HAS_VOTED_QUERY, poll_id=poll_id, user_id=user.id).scalar():
         # Joined before counting, so that no vote falls between the count and the first event.
         join_room(get_voter_room(poll_id))
         results = count_votes([poll_id]).get(poll_id)

@@ -7,8 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from health_summit.core.queries import bind_any_id
-from health_summit.extensions import db
+from health_summit.core.queries import bind_any_id, execute_statement
 from health_summit.polls.models import PollOption, Vote
 
 VOTE_COUNTS_QUERY = (
@@ -54,7 +53,7 @@ def count_votes(poll_ids: Collection[UUID]) -> dict[UUID, PollResults]:
     if not poll_ids:
         return {}
     counts_by_poll: defaultdict[UUID, dict[UUID, int]] = defaultdict(dict)
-    rows = db.session.execute(VOTE_COUNTS_QUERY, {"poll_ids": list(poll_ids)})
+    rows = execute_statement(VOTE_COUNTS_QUERY, poll_ids=list(poll_ids))
     for poll_id, option_id, vote_count in rows:
         counts_by_poll[poll_id][option_id] = vote_count
     return {poll_id: build_results(poll_id, counts) for poll_id, counts in counts_by_poll.items()}

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
-from health_summit.accounts.access import get_current_user
+from health_summit.accounts.access import get_current_user, get_current_user_id, run_in_autocommit
 from health_summit.polls import editing, views, voting
 from health_summit.polls.results import PollResults
 from health_summit.polls.schemas import (
@@ -41,11 +41,12 @@ def get_poll(poll_id: UUID) -> PollView:
 
 
 @blueprint.post("/polls/<uuid:poll_id>/vote")
+@run_in_autocommit
 @blueprint.arguments(VoteInputSchema)
 @blueprint.response(201, PollResultsSchema)
 def cast_vote(vote: dict[str, Any], poll_id: UUID) -> PollResults:
     """Vote. 409 for a second vote and for a closed poll."""
-    return voting.cast_vote(get_current_user(), poll_id, vote["option_id"])
+    return voting.cast_vote(get_current_user_id(), poll_id, vote["option_id"])
 
 
 @blueprint.get("/organizer/polls")

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload, selectinload
 
 from health_summit.accounts.models import User
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.errors import NotFoundError
 from health_summit.extensions import db
 from health_summit.programme.models import ScheduleItem, Session
@@ -54,11 +54,11 @@ def list_schedule_items(user_id: UUID) -> Sequence[Row[UUID, datetime]]:
 
 
 def add_schedule_item(user_id: UUID, session_id: UUID) -> None:
-    execute_write(INSERT_STAR, user_id=user_id, session_id=session_id)
+    execute_statement(INSERT_STAR, user_id=user_id, session_id=session_id)
 
 
 def remove_schedule_item(user_id: UUID, session_id: UUID) -> None:
-    execute_write(DELETE_STAR, user_id=user_id, session_id=session_id)
+    execute_statement(DELETE_STAR, user_id=user_id, session_id=session_id)
 
 
 def emit_schedule_change(*user_ids: UUID) -> None:

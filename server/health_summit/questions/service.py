@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
-from health_summit.core.queries import execute_write, get_or_raise
+from health_summit.core.queries import execute_statement, get_or_raise
 from health_summit.errors import ConflictError, ForbiddenError, NotFoundError
 from health_summit.extensions import db
 from health_summit.programme.models import Session, SessionType
@@ -48,7 +48,7 @@ def ask_question(author: User, session_id: UUID, *, text: str, anonymous: bool) 
         raise ConflictError("questions_unavailable", "A break or cancelled session has no Q&A.")
 
     unique_values = {"session_id": session_id, "author_id": author.id, "text": text}
-    result = execute_write(INSERT_QUESTION, anonymous=anonymous, **unique_values)
+    result = execute_statement(INSERT_QUESTION, anonymous=anonymous, **unique_values)
     question_id: UUID | None = result.scalar()
     if question_id:
         require_question_limits(author, session_id)
@@ -82,11 +82,11 @@ def set_upvote(user: User, question_id: UUID, *, is_upvoted: bool) -> object:
         raise ForbiddenError("own_question", "The author cannot upvote their own question.")
 
     statement = INSERT_UPVOTE if is_upvoted else DELETE_UPVOTE
-    if not execute_write(statement, user_id=user.id, question_id=question_id).first():
+    if not execute_statement(statement, user_id=user.id, question_id=question_id).first():
         return question
     upvote_coalescer.mark_after_commit(question_id)
     change = 1 if is_upvoted else -1
-    return execute_write(ADJUST_UPVOTE_TOTAL, question_id=question_id, change=change).one()
+    return execute_statement(ADJUST_UPVOTE_TOTAL, question_id=question_id, change=change).one()
 
 
 def set_question_status(moderator: User, question_id: UUID, status: QuestionStatus) -> None:

@@ -11,7 +11,7 @@ from sqlalchemy.orm import load_only
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.errors import ConflictError, ForbiddenError
 from health_summit.event.models import Event
 from health_summit.event.service import get_event
@@ -71,7 +71,7 @@ def rate_session(user: User, session_id: UUID, *, stars: int, comment: str) -> O
     deadline = get_edit_deadline(get_event(), session.day, session.end)
 
     values = {"user_id": user.id, "session_id": session_id, "stars": stars, "comment": comment}
-    if not execute_write(UPSERT_RATING, is_editable=get_now() < deadline, **values).first():
+    if not execute_statement(UPSERT_RATING, is_editable=get_now() < deadline, **values).first():
         raise ConflictError("rating_locked", f"The rating was editable until {deadline}.")
     return OwnRating(session_id, stars, comment, deadline)
 

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.util import identity_key
 
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.errors import ConflictError, NotFoundError
 from health_summit.extensions import db
 from health_summit.programme.models import Session
@@ -75,8 +75,7 @@ def lock_seats(*, shared: bool = False) -> None:
     One lock covers every workshop, because a freed seat can promote a user in another workshop.
     A `shared` lock only keeps seats from changing, which is all that a waitlist change needs.
     """
-    db.session.flush()
-    db.session.execute(SHARED_LOCK_QUERY if shared else LOCK_QUERY)
+    execute_statement(SHARED_LOCK_QUERY if shared else LOCK_QUERY)
     for row in db.session.identity_map.values():
         if isinstance(row, Session | Reservation):
             db.session.expire(row)
@@ -131,7 +130,7 @@ def allocate_seat(user_id: UUID, session_id: UUID, now: datetime) -> Reservation
 
 def deallocate_seat(user_id: UUID, session_id: UUID) -> bool:
     """Cancel the seat of `user_id`, and return whether there was one. Requires `lock_seats`."""
-    was_held = execute_write(FREE_SEAT, user_id=user_id, session_id=session_id).rowcount > 0
+    was_held = execute_statement(FREE_SEAT, user_id=user_id, session_id=session_id).rowcount > 0
     expire_reserved_count(session_id)
     return was_held
 

@@ -11,7 +11,7 @@ from sqlalchemy.exc import IntegrityError
 from health_summit.accounts.models import User
 from health_summit.accounts.signals import user_deleting
 from health_summit.core.clock import get_now
-from health_summit.core.queries import execute_write
+from health_summit.core.queries import execute_statement
 from health_summit.core.transaction import commit_transaction
 from health_summit.errors import ConflictError
 from health_summit.extensions import db
@@ -112,7 +112,7 @@ def join_waitlist(user: User, session_id: UUID) -> None:
     require_open_workshop(session)
     if held_seat and held_seat.session_id == session_id:
         return
-    execute_write(JOIN_WAITLIST, user_id=user.id, session_id=session_id)
+    execute_statement(JOIN_WAITLIST, user_id=user.id, session_id=session_id)
     if seats.has_free_seat(session):
         # Releases the shared lock, as two holders that both upgraded it would deadlock.
         commit_transaction()
@@ -122,7 +122,9 @@ def join_waitlist(user: User, session_id: UUID) -> None:
 
 def leave_waitlist(user: User, session_id: UUID) -> None:
     seats.lock_seats(shared=True)
-    if entry_id := execute_write(LEAVE_WAITLIST, user_id=user.id, session_id=session_id).scalar():
+    if entry_id := execute_statement(
+        LEAVE_WAITLIST, user_id=user.id, session_id=session_id
+    ).scalar():
         waitlist.emit_position_change(session_id, entry_id)
 
 
