@@ -86,6 +86,11 @@ test('a programme that costs a seat', async ({ openPhone, server }) => {
 
   await phone.pressButton('Import 1 session');
   await phone.captureScreen('imports-preview-confirmation');
+
+  await phone.stallRequests('/organizer/imports/*');
+  await phone.confirmDialog('Release and import');
+  await phone.getText(/^Importing…/).waitFor();
+  await phone.captureScreen('imports-importing');
 });
 
 test('refused, offline and loading', async ({ openPhone }) => {

@@ -1,13 +1,7 @@
 import { LOGINS, test } from '../support/fixtures.mjs';
 import { openLeads, UNKNOWN_CODE } from '../support/leads.mjs';
+import { LONG_PROFILE } from '../support/samples.mjs';
 import { testScreenStates } from '../support/screenStates.mjs';
-
-const LONG_PROFILE = {
-  name: 'Prof. Maximiliana Featherstonehaugh-Łęcka',
-  title:
-    'Deputy Director of Preventive Cardiometabolic Medicine and Healthy Ageing',
-  company: 'Northern European University Hospitals Research Partnership',
-};
 
 test('QR card', async ({ openPhone }) => {
   const phone = await openPhone(LOGINS.attendee);

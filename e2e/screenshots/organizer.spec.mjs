@@ -8,21 +8,21 @@ import {
 } from '../support/editing.mjs';
 import { resetToFirstOrganizer } from '../support/emptyEvent.mjs';
 import { LOGINS, test } from '../support/fixtures.mjs';
+import {
+  getUserParams,
+  LONG_PROFILE,
+  LONG_TITLE,
+} from '../support/samples.mjs';
 import { testScreenStates } from '../support/screenStates.mjs';
 
-const LONG_NAME = 'Prof. Dr Alexandria Wolfeschlegel-Bergdorff';
-const LONG_TITLE =
-  'Translating multi-omic biomarkers of biological ageing into everyday primary care: evidence, economics, ethics and lessons from twelve national screening programmes';
+const LONG_NAME = LONG_PROFILE.name;
 
 async function findWorkshopParams(server) {
   const { id } = await server.findSession('Measure your VO2 max');
   return { sessionId: id };
 }
 
-async function findParticipantParams(server) {
-  const { id } = await server.findUser('Dr Maya Lind');
-  return { userId: id };
-}
+const findParticipantParams = server => getUserParams(server, 'Dr Maya Lind');
 
 /** Captures `name`-offline, with the content that the screen has loaded. */
 async function captureOffline(phone, name) {
@@ -96,6 +96,7 @@ test('overview, event details and categories', async ({ openPhone }) => {
   await phone.getField('Map coordinates').fill('Berlin');
   await phone.pressButton('Save');
   await waitUntilToastHides(phone, 'Please check what you entered.');
+  await phone.getField('Meeting points').scrollIntoViewIfNeeded();
   await phone.captureScreen('organizer-event-invalid');
 
   const [{ id }] = await phone.account.call('GET /categories');
@@ -129,7 +130,7 @@ test('programme', async ({ server, openPhone }) => {
   await phone.captureScreen('organizer-programme');
   await captureOffline(phone, 'organizer-programme');
 
-  await phone.getButton(/Translating multi-omic/).click();
+  await phone.getButton(/Multi-omic biomarkers/).click();
   await phone.captureScreen('organizer-session-long');
   await captureOffline(phone, 'organizer-session');
   await phone.getButton(/^Seats and waitlist/).click();
@@ -211,6 +212,10 @@ test('a full workshop, and a deleted one', async ({ server, openPhone }) => {
 
   await phone.openScreen('OrganizerSessionEditor', { sessionId: randomUUID() });
   await phone.captureScreen('organizer-session-missing');
+
+  await phone.openScreen('OrganizerParticipant', { userId: randomUUID() });
+  await phone.getText('This can’t be opened').waitFor();
+  await phone.captureScreen('organizer-participant-missing');
 });
 
 test('registration desk', async ({ openPhone }) => {
@@ -226,7 +231,7 @@ test('registration desk', async ({ openPhone }) => {
   await phone.getField('Name').fill(LONG_NAME);
   await phone
     .getField('E-mail')
-    .fill('alexandria.wolfeschlegel@university-hospital.example.org');
+    .fill('maximiliana.wolkenstein@university-hospital.example.org');
   await phone.getField('Company').fill('University Hospital');
   await phone.captureScreen('organizer-participant-new');
   await phone.pressButton('Save');
@@ -253,7 +258,7 @@ test('registration desk', async ({ openPhone }) => {
     name: 'ليلى حسن',
   });
   await phone.pressButton('Back');
-  await phone.getField('Name, e-mail, company or code').fill('alexandria');
+  await phone.getField('Name, e-mail, company or code').fill('wolkenstein');
   await phone.getText(LONG_NAME).waitFor();
   await phone.getText(/^Another participant/).waitFor({ state: 'hidden' });
   await phone.captureScreen('organizer-participants-long');

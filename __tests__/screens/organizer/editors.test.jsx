@@ -194,6 +194,21 @@ test('closing the category sheet asks before dropping a typed name', async () =>
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sleep');
 });
 
+test('a participant who deleted their account offers a way back', async () => {
+  await openAsOrganizer(
+    'OrganizerParticipant',
+    { userId: SAMPLE_ID },
+    {
+      'GET /organizer/participants/{user_id}': createErrorResponse(
+        404,
+        'not_found',
+      ),
+    },
+  );
+
+  expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+});
+
 test('a failed badge export can be retried', async () => {
   const { listBodies } = await openAsOrganizer(
     'OrganizerParticipant',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  DetailSkeleton,
   EmptyState,
   Header,
   IconButton,
@@ -11,14 +12,12 @@ import {
   QueryView,
   Row,
   ScrollScreen,
-  Skeleton,
-  SkeletonBlock,
 } from '../../components';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLeadDraft } from '../../hooks/useLeadDraft';
 import { useDeleteLead, useLeadEntries } from '../../hooks/useLeads';
-import { radii, tones } from '../../theme';
+import { tones } from '../../theme';
 import { LeadEditor } from './components/LeadEditor';
 import { LeadFacts } from './components/LeadFacts';
 import { LeadIdentity } from './components/LeadIdentity';
@@ -45,7 +44,7 @@ export function LeadDetailScreen({ navigation, route }) {
   }
   return (
     <ScrollScreen header={<Header title={t('leads.detail.title')} />}>
-      <QueryView query={query} skeleton={<LeadSkeleton />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {() => (
           <EmptyState
             icon="trash-outline"
@@ -59,16 +58,6 @@ export function LeadDetailScreen({ navigation, route }) {
         )}
       </QueryView>
     </ScrollScreen>
-  );
-}
-
-function LeadSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={150} radius={radii.card} />
-      <SkeletonBlock height={270} radius={radii.card} />
-      <SkeletonBlock height={130} radius={radii.card} />
-    </Skeleton>
   );
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField, Header } from '../../components';
+import { FormSkeleton, FormTextField, Header } from '../../components';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import {
@@ -15,7 +15,6 @@ import { pickChangedFields } from '../../utils/pickChangedFields';
 import { ROLES } from '../../utils/roles';
 import { EditorScreen } from './components/EditorScreen';
 import { FormChoiceField } from './components/FormChoiceField';
-import { FormSkeleton } from './components/FormSkeleton';
 import { ItemQueryScreen } from './components/ItemQueryScreen';
 
 /** Edits the registration of `userId`, or adds a walk-in whose name or e-mail is `searchText`. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  DetailSkeleton,
   Header,
   ListGroup,
   ListRow,
@@ -37,7 +38,13 @@ export function ParticipantScreen({ navigation, route }) {
   const header = <Header title={t('organizer.participant.title')} />;
 
   if (!participant) {
-    return <ItemQueryScreen header={header} query={query} />;
+    return (
+      <ItemQueryScreen
+        header={header}
+        query={query}
+        skeleton={<DetailSkeleton heroHeight={100} />}
+      />
+    );
   }
 
   const openEditor = () =>

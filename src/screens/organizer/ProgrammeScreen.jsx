@@ -11,6 +11,7 @@ import {
   QueryView,
   Screen,
   SearchField,
+  TextListSkeleton,
 } from '../../components';
 import { useEventTime } from '../../hooks/useEvent';
 import { useReservedCounts, useSessions } from '../../hooks/useProgramme';
@@ -97,7 +98,7 @@ export function ProgrammeScreen({ navigation }) {
         />
       }
     >
-      <QueryView query={query} isPadded>
+      <QueryView query={query} skeleton={<TextListSkeleton />} isPadded>
         {sessions => (
           <CardList
             key={day}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Header, Notice } from '../../components';
+import { FormSkeleton, Header, Notice } from '../../components';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useClientId } from '../../hooks/useClientId';
 import { useConfirmedSave } from '../../hooks/useConfirmedSave';
@@ -18,7 +18,6 @@ import {
   getSessionValues,
 } from '../../utils/sessionForm';
 import { EditorScreen } from './components/EditorScreen';
-import { FormSkeleton } from './components/FormSkeleton';
 import { ItemQueryScreen } from './components/ItemQueryScreen';
 import { RosterRow, SessionActions } from './components/SessionActions';
 import { SessionFields } from './components/SessionFields';
