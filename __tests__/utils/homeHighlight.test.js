@@ -10,6 +10,7 @@ const talk = {
   end: '2027-05-14T11:00:00+02:00',
 };
 const sessions = [
+  { ...talk, id: 'workshop', type: 'workshop' },
   { ...talk, id: 'first' },
   { ...talk, id: 'planned' },
 ];
@@ -54,3 +55,7 @@ test.each(['speaking', 'reserved'])(
     expect(getHighlightAt('2027-05-14T10:30', plan).session.id).toBe('planned');
   },
 );
+
+test('without a plan, a talk is preferred to a workshop', () => {
+  expect(getHighlightAt('2027-05-14T10:30', []).session.id).toBe('first');
+});

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   compact: { minHeight: MIN_TOUCH_SIZE },
-  filling: { flex: 1 },
+  filling: { flex: 1, alignSelf: 'stretch' },
   outlined: { borderWidth: 1 },
   unfilled: { paddingHorizontal: spacing.xs, minWidth: MIN_TOUCH_SIZE },
 });

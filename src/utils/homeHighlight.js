@@ -18,12 +18,15 @@ export function getHighlight({ event, eventTime, sessions, plan, now }) {
   const plannedIds = KINDS_BY_PRIORITY.flatMap(kind =>
     plan.filter(item => item.kind === kind).map(item => item.id),
   );
-  const choosePlanned = candidates =>
+  const chooseSession = candidates =>
     plannedIds
       .map(id => candidates.find(session => session.id === id))
-      .find(Boolean) ?? candidates[0];
+      .find(Boolean) ??
+    // A workshop is closed to a user without a seat.
+    candidates.find(({ type }) => type !== 'workshop') ??
+    candidates[0];
 
-  const current = choosePlanned(
+  const current = chooseSession(
     todaysSessions.filter(session => isInProgress(session, now)),
   );
   if (current) {
@@ -34,7 +37,7 @@ export function getHighlight({ event, eventTime, sessions, plan, now }) {
     const nextSlot = upcoming.filter(
       ({ start }) => start === upcoming[0].start,
     );
-    return { phase: 'next', session: choosePlanned(nextSlot) };
+    return { phase: 'next', session: chooseSession(nextSlot) };
   }
   if (today && now < eventTime.getInstant(today, event.closesAt)) {
     return { phase: 'open' };

@@ -40,5 +40,6 @@ export function SessionToolbar({ sessionId, children }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { padding: spacing.xs },
+  // The overlap hides a seam at fractional pixel positions.
+  toolbar: { marginBottom: -1, padding: spacing.xs },
 });
