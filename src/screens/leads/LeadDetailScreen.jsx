@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -119,7 +120,7 @@ function LeadDetail({ entry, isDeleted, navigation }) {
       }
       offlineMessage={t('leads.detail.offline')}
       footer={
-        <Row>
+        <Row style={styles.actions}>
           {entry.userId && !isDeleted && (
             <Button
               fills
@@ -153,3 +154,7 @@ function LeadDetail({ entry, isDeleted, navigation }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { alignItems: 'stretch' },
+});
