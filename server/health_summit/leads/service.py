@@ -29,8 +29,12 @@ LOCKED_LEAD_QUERY = (
     .filter_by(id=bindparam("lead_id"), exhibitor_id=bindparam("exhibitor_id"))
     .with_for_update()
 )
-USERS_QUERY = select(User).where(User.deleted_at.is_(None))
+USERS_QUERY = select(User.id, User.name, User.company).where(User.deleted_at.is_(None))
 BADGE_OWNER_QUERY = USERS_QUERY.where(User.badge_code == bindparam("code"))
+RETIRED_BADGE_OWNER_QUERY = USERS_QUERY.join(RetiredBadgeCode).where(
+    RetiredBadgeCode.code == bindparam("code"),
+    RetiredBadgeCode.retired_at > bindparam("captured_at"),
+)
 
 
 @dataclass(frozen=True)
@@ -105,14 +109,10 @@ def lock_lead(staff: User, lead_id: UUID) -> Lead:
     return lead
 
 
-def get_badge_owner(typed_code: str, captured_at: datetime) -> User:
+def get_badge_owner(typed_code: str, captured_at: datetime) -> storage.PersonRow:
     """Return the user whose badge carried `typed_code` at `captured_at`."""
     code = "".join(typed_code.split()).upper()
-    owner = db.session.scalar(BADGE_OWNER_QUERY, {"code": code}) or db.session.scalar(
-        USERS_QUERY.join(RetiredBadgeCode).where(
-            RetiredBadgeCode.code == code, RetiredBadgeCode.retired_at > captured_at
-        )
-    )
-    if owner is None:
-        raise NotFoundError("Badge code", code="badge_not_recognised")
-    return owner
+    for query in (BADGE_OWNER_QUERY, RETIRED_BADGE_OWNER_QUERY):
+        if owner := execute_statement(query, code=code, captured_at=captured_at).first():
+            return owner
+    raise NotFoundError("Badge code", code="badge_not_recognised")

@@ -16,6 +16,9 @@ from health_summit.leads.queries import LEAD_AND_STAFF_QUERY, STAFF_IDS_QUERY
 from health_summit.leads.schemas import LeadSchema
 from health_summit.realtime.emit import emit_after_commit, get_user_room
 
+# The `id`, `name` and `company` of a user.
+PersonRow = Row[*tuple[Any, ...]]
+
 NEW_LEAD = insert(Lead)
 # Unlike DO NOTHING, this update locks and returns the existing row.
 UPSERT_LEAD = (
@@ -32,7 +35,7 @@ lead_schema = LeadSchema()
 
 def capture_lead(
     exhibitor_id: UUID,
-    person: User,
+    person: User | PersonRow,
     *,
     source: LeadSource,
     captured_at: datetime,
