@@ -83,14 +83,6 @@ def run_prefetch_query(query: Executable, parameters: Mapping[str, Any]) -> None
     g.current_user_id, g.prefetched_value = row
 
 
-def get_token_owner_id(token_id: UUID) -> UUID:
-    """Return the id of the active user who owns `token_id`, without loading the user."""
-    row = fetch_without_session(TOKEN_OWNER_ID_QUERY, {"token_id": token_id})
-    if row is None:
-        raise RevokedTokenError
-    return cast(UUID, row.id)
-
-
 def authenticate_token(token_id: UUID) -> User:
     """Load the owner of `token_id` from the database and make it the current user."""
     user = db.session.scalar(TOKEN_OWNER_QUERY, {"token_id": token_id})

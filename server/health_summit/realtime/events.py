@@ -7,12 +7,13 @@ from flask import current_app, session
 from flask_socketio import ConnectionRefusedError, join_room
 from marshmallow import Schema, ValidationError
 
-from health_summit.accounts.access import authenticate_token, get_token_owner_id
+from health_summit.accounts.access import authenticate_token
 from health_summit.accounts.tokens import decode_token_id
 from health_summit.core.transaction import open_transaction, use_autocommit
 from health_summit.errors import ApiError, InvalidInputError, UnauthorizedError, flatten_messages
 from health_summit.extensions import socketio
 from health_summit.realtime.emit import GENERAL_ROOM, get_token_room, get_user_room
+from health_summit.realtime.token_lookup import get_token_owner_id
 
 EventHandler = Callable[[dict[str, Any]], object]
 
