@@ -36,12 +36,11 @@ def accept_meeting(user: User, meeting_id: UUID) -> Meeting:
         raise ForbiddenError("meeting_unavailable", "The requester is unavailable.")
     book_interval(meeting)
     try:
+        change_status(meeting, MeetingStatus.ACCEPTED, MeetingNotice.ACCEPTED, user)
         db.session.flush()
     except IntegrityError:
         # The exclusion constraint found another booking of one of the two.
         raise SlotTakenError from None
-
-    change_status(meeting, MeetingStatus.ACCEPTED, MeetingNotice.ACCEPTED, user)
     decline_overlapping_requests(meeting)
     return meeting
 

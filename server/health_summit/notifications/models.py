@@ -42,7 +42,9 @@ class Notification(Base):
     kind: Mapped[NotificationKind]
     title: Mapped[str]
     body: Mapped[str]
-    session_id: Mapped[UUID | None] = mapped_column(ForeignKey("sessions.id", ondelete="SET NULL"))
+    session_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("sessions.id", ondelete="SET NULL"), index=True
+    )
     # The other user whom `title` or `body` names. Deleting that account deletes the row.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     sent_at: Mapped[Timestamp]

@@ -76,7 +76,7 @@ def update_seats(
 
     notify_session_change(session, before, {seat.user_id for seat in lost_reservations})
     for reservation in lost_reservations:
-        seats.deallocate_seat(reservation.user_id, session.id)
+        seats.deallocate_seat(reservation.user_id, session.id, removes_star=False)
     emit_schedule_change(*(seat.user_id for seat in lost_reservations))
     for reservation in seats.list_reservations(session.id):
         reservation.during = seats.get_interval(session)

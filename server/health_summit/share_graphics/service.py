@@ -1,14 +1,19 @@
 """Stores share graphics."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from health_summit.accounts.models import User
+from health_summit.core.queries import execute_statement
 from health_summit.errors import UnauthorizedError
 from health_summit.extensions import db
 from health_summit.media.service import delete_media, store_image
 from health_summit.share_graphics.models import ShareGraphic
 
 GRAPHIC_MAX_EDGE = 1350
+
+IMAGE_ID_QUERY = select(ShareGraphic.image_id).filter_by(
+    user_id=bindparam("user_id"), template_id=bindparam("template_id")
+)
 
 
 def record_graphic(user: User, template_id: int, content: bytes) -> ShareGraphic:
@@ -19,8 +24,8 @@ def record_graphic(user: User, template_id: int, content: bytes) -> ShareGraphic
     if user.deleted_at:
         raise UnauthorizedError("invalid_token", "The account was deleted during the upload.")
 
-    query = select(ShareGraphic.image_id).filter_by(user_id=user.id, template_id=template_id)
-    if previous_image_id := db.session.scalar(query):
+    images = execute_statement(IMAGE_ID_QUERY, user_id=user.id, template_id=template_id)
+    if previous_image_id := images.scalar():
         delete_media(previous_image_id)
     graphic = ShareGraphic(user_id=user.id, template_id=template_id, image_id=image.id)
     db.session.add(graphic)

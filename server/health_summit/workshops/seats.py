@@ -32,13 +32,13 @@ SESSION_AND_SEAT_QUERY = (
     .execution_options(populate_existing=True)
 )
 RESERVED_SESSION_IDS_QUERY = USER_SEATS_QUERY.with_only_columns(Reservation.session_id)
-# Takes the lock itself. In autocommit, PostgreSQL then holds it for no round trip.
+# A statement with this condition takes the lock itself, which saves a round trip under it.
+IS_LOCKED = f"(SELECT true FROM pg_advisory_xact_lock({SEATS_LOCK_KEY}))"
 TAKE_SEAT = select(Reservation).from_statement(
     text(f"""
         WITH workshop AS (
             UPDATE sessions SET reserved_count = reserved_count + 1
-            WHERE (SELECT true FROM pg_advisory_xact_lock({SEATS_LOCK_KEY}))
-                AND id = :session_id AND reserved_count < capacity
+            WHERE {IS_LOCKED} AND id = :session_id AND reserved_count < capacity
                 AND status = 'scheduled' AND start > :now
             RETURNING id, tstzrange(start, "end") AS during
         ), star AS (
@@ -54,11 +54,15 @@ TAKE_SEAT = select(Reservation).from_statement(
         RETURNING *
     """)
 )
-FREE_SEAT = text("""
+FREE_SEAT = text(f"""
     WITH seat AS (
         UPDATE reservations SET status = 'cancelled'
-        WHERE user_id = :user_id AND session_id = :session_id AND status = 'confirmed'
+        WHERE {IS_LOCKED}
+            AND user_id = :user_id AND session_id = :session_id AND status = 'confirmed'
         RETURNING session_id
+    ), star AS (
+        DELETE FROM schedule_items USING seat
+        WHERE :removes_star AND user_id = :user_id AND schedule_items.session_id = seat.session_id
     )
     UPDATE sessions SET reserved_count = reserved_count - 1 FROM seat WHERE id = seat.session_id
 """)
@@ -128,9 +132,10 @@ def allocate_seat(user_id: UUID, session_id: UUID, now: datetime) -> Reservation
     return reservation
 
 
-def deallocate_seat(user_id: UUID, session_id: UUID) -> bool:
-    """Cancel the seat of `user_id`, and return whether there was one. Requires `lock_seats`."""
-    was_held = execute_statement(FREE_SEAT, user_id=user_id, session_id=session_id).rowcount > 0
+def deallocate_seat(user_id: UUID, session_id: UUID, *, removes_star: bool) -> bool:
+    """Cancel the seat of `user_id`. Return whether there was one, and the lock is thus held."""
+    parameters = {"user_id": user_id, "session_id": session_id, "removes_star": removes_star}
+    was_held = execute_statement(FREE_SEAT, **parameters).rowcount > 0
     expire_reserved_count(session_id)
     return was_held
 

@@ -18,7 +18,7 @@ from health_summit.extensions import db
 from health_summit.notifications.models import NotificationKind
 from health_summit.notifications.service import notify_users
 from health_summit.programme.models import Session, SessionStatus, SessionType
-from health_summit.programme.service import emit_schedule_change, remove_schedule_item
+from health_summit.programme.service import emit_schedule_change
 from health_summit.workshops import seats, waitlist
 from health_summit.workshops.models import Reservation, WaitlistEntry
 
@@ -79,7 +79,6 @@ def cancel_reservation(user: User, session_id: UUID) -> None:
     if held_seat and held_seat.session_id == session_id:
         if session.start <= get_now():
             raise ConflictError("cancellation_closed", "The workshop has started.")
-        seats.lock_seats()
         release_reservation(user.id, session_id)
 
 
@@ -100,8 +99,7 @@ def release_seat(session_id: UUID, user_id: UUID) -> None:
 
 
 def release_reservation(user_id: UUID, session_id: UUID) -> None:
-    if seats.deallocate_seat(user_id, session_id):
-        remove_schedule_item(user_id, session_id)
+    if seats.deallocate_seat(user_id, session_id, removes_star=True):
         waitlist.promote_waiting_users()
 
 
