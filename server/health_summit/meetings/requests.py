@@ -24,8 +24,8 @@ from health_summit.networking.directory import is_listed
 
 MAX_PENDING_REQUEST_COUNT = 5
 
-# What can stand in the way of a new request: the pending requests of `requester_id` or to them
-# from `invitee_id`, and both people's accepted meetings between `start` and `end`.
+# The rows that can conflict with a new request: the pending requests of `requester_id` or to
+# them from `invitee_id`, and both people's accepted meetings between `start` and `end`.
 COMPETING_MEETINGS_QUERY = select_locked_meetings(
     slots.INVOLVES_USERS,
     or_(
@@ -35,11 +35,7 @@ COMPETING_MEETINGS_QUERY = select_locked_meetings(
             Meeting.requester_id == bindparam("invitee_id"),
             Meeting.invitee_id == bindparam("requester_id"),
         ),
-        and_(
-            Meeting.status == MeetingStatus.ACCEPTED,
-            Meeting.start < bindparam("end"),
-            Meeting.end > bindparam("start"),
-        ),
+        and_(Meeting.status == MeetingStatus.ACCEPTED, slots.OVERLAPS_INTERVAL),
     ),
 )
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Row, or_, select
+from sqlalchemy import Row, and_, bindparam, or_, select
 
 from health_summit.core.clock import get_now
 from health_summit.core.queries import bind_any_id
@@ -19,6 +19,7 @@ SLOT_DURATION = timedelta(minutes=30)
 ANY_USER_ID = bind_any_id("user_ids")
 # Holds when one of the bound `user_ids` takes part in the meeting.
 INVOLVES_USERS = or_(Meeting.requester_id == ANY_USER_ID, Meeting.invitee_id == ANY_USER_ID)
+OVERLAPS_INTERVAL = and_(Meeting.start < bindparam("end"), Meeting.end > bindparam("start"))
 BUSY_INTERVALS_QUERY = select(Meeting.start, Meeting.end).where(
     INVOLVES_USERS, Meeting.status == MeetingStatus.ACCEPTED
 )

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from psycopg.errors import ExclusionViolation
 from sqlalchemy import bindparam, delete, or_, update
 from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.exc import IntegrityError
@@ -16,12 +17,12 @@ from health_summit.extensions import db
 from health_summit.meetings.locks import lock_meeting_users, lock_users, select_locked_meetings
 from health_summit.meetings.models import Meeting, MeetingBooking, MeetingStatus
 from health_summit.meetings.notices import MeetingNotice, publish_meeting_change
-from health_summit.meetings.slots import INVOLVES_USERS, SlotTakenError
+from health_summit.meetings.slots import INVOLVES_USERS, OVERLAPS_INTERVAL, SlotTakenError
 
 IS_PENDING = Meeting.status == MeetingStatus.PENDING
 LOCKED_MEETING_QUERY = select_locked_meetings(Meeting.id == bindparam("meeting_id"))
 LOCKED_OVERLAPPING_REQUESTS_QUERY = select_locked_meetings(
-    IS_PENDING, INVOLVES_USERS, Meeting.start < bindparam("end"), Meeting.end > bindparam("start")
+    IS_PENDING, INVOLVES_USERS, OVERLAPS_INTERVAL
 )
 DELETE_BOOKINGS = delete(MeetingBooking).filter_by(meeting_id=bindparam("meeting_id"))
 
@@ -38,8 +39,9 @@ def accept_meeting(user: User, meeting_id: UUID) -> Meeting:
     try:
         change_status(meeting, MeetingStatus.ACCEPTED, MeetingNotice.ACCEPTED, user)
         db.session.flush()
-    except IntegrityError:
-        # The exclusion constraint found another booking of one of the two.
+    except IntegrityError as error:
+        if not isinstance(error.orig, ExclusionViolation):
+            raise
         raise SlotTakenError from None
     decline_overlapping_requests(meeting)
     return meeting

@@ -1,9 +1,9 @@
 """Reserving, cancelling and queueing for workshop seats."""
 
 from collections.abc import Sequence
-from contextlib import suppress
 from uuid import UUID
 
+from psycopg.errors import ExclusionViolation
 from sqlalchemy import Row, bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
@@ -50,16 +50,19 @@ def list_seat_counts() -> Sequence[Row[UUID, int]]:
 def reserve_seat(user_id: UUID, session_id: UUID) -> Reservation:
     """Return the confirmed reservation of `user_id` in `session_id`, creating it if necessary.
 
-    Requires autocommit. If a concurrent change defeats the allocation, the checks run again.
+    Requires autocommit. If a concurrent change makes the allocation fail, the checks run again.
     """
     while True:
         session, held_seat = seats.get_session_and_seat(user_id, session_id)
         if held_seat and held_seat.session_id == session_id:
             return held_seat
         require_reservable(session, held_seat)
-        with suppress(IntegrityError):
+        try:
             if reservation := seats.allocate_seat(user_id, session_id, get_now()):
                 return reservation
+        except IntegrityError as error:
+            if not isinstance(error.orig, ExclusionViolation):
+                raise
 
 
 def require_reservable(session: Session, overlapping_seat: Reservation | None) -> None:
