@@ -16,9 +16,8 @@ from health_summit.extensions import db
 ViewT = TypeVar("ViewT", bound=Callable[..., object])
 
 ORGANIZER_PATH_PREFIX = "/organizer/"
-TOKEN_OWNER_ID_QUERY = (
-    select(User.id).join(AccessToken).where(AccessToken.id == bindparam("token_id"), IS_ACTIVE_USER)
-)
+TOKEN_OWNER_IDS_QUERY = select(User.id).join(AccessToken).where(IS_ACTIVE_USER)
+TOKEN_OWNER_ID_QUERY = TOKEN_OWNER_IDS_QUERY.where(AccessToken.id == bindparam("token_id"))
 TOKEN_OWNER_QUERY = TOKEN_OWNER_ID_QUERY.with_only_columns(User)
 
 

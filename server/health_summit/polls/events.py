@@ -62,6 +62,7 @@ def list_moderator_ids(poll_id: UUID) -> list[UUID]:
         .join(Poll, Poll.session_id == SessionSpeaker.session_id)
         .where(Poll.id == poll_id)
     )
+    # Sorted, because only events with equal room lists are merged.
     return sorted(db.session.scalars(organizer_ids.union(speaker_ids)))
 
 

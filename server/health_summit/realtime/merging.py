@@ -1,4 +1,4 @@
-"""Merges consecutive payloads of one event, so that a crowded worker sends fewer frames."""
+"""Merges consecutive payloads of one event, so that a worker sends fewer frames."""
 
 from collections import defaultdict
 from collections.abc import Callable, Iterable

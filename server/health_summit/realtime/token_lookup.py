@@ -5,19 +5,16 @@ from typing import NamedTuple
 from uuid import UUID
 
 from flask import Flask, current_app
-from sqlalchemy import select
 
-from health_summit.accounts.access import RevokedTokenError
-from health_summit.accounts.models import IS_ACTIVE_USER, AccessToken, User
+from health_summit.accounts.access import TOKEN_OWNER_IDS_QUERY, RevokedTokenError
+from health_summit.accounts.models import AccessToken
 from health_summit.core.queries import bind_any_id, execute_statement
 from health_summit.core.transaction import use_autocommit
 from health_summit.realtime.batching import Batcher
 
 LOOKUP_INTERVAL_SECONDS = 0.05
-TOKEN_OWNERS_QUERY = (
-    select(AccessToken.id, AccessToken.user_id)
-    .join(User)
-    .where(AccessToken.id == bind_any_id("token_ids"), IS_ACTIVE_USER)
+LOOKUP_QUERY = TOKEN_OWNER_IDS_QUERY.add_columns(AccessToken.id).where(
+    AccessToken.id == bind_any_id("token_ids")
 )
 
 
@@ -32,8 +29,8 @@ def resolve_lookups(lookups: list[TokenLookup]) -> None:
     try:
         with lookups[0].app.app_context():
             use_autocommit()
-            rows = execute_statement(TOKEN_OWNERS_QUERY, token_ids=token_ids)
-            owner_ids = {row.id: row.user_id for row in rows}
+            rows = execute_statement(LOOKUP_QUERY, token_ids=token_ids)
+            owner_ids = {token_id: owner_id for owner_id, token_id in rows}
     except Exception as error:
         for lookup in lookups:
             lookup.owner_id.set_exception(error)

@@ -33,12 +33,12 @@ SESSION_AND_SEAT_QUERY = (
 )
 RESERVED_SESSION_IDS_QUERY = USER_SEATS_QUERY.with_only_columns(Reservation.session_id)
 # A statement with this condition takes the lock itself, which saves a round trip under it.
-IS_LOCKED = f"(SELECT true FROM pg_advisory_xact_lock({SEATS_LOCK_KEY}))"
+LOCK_CONDITION = f"(SELECT true FROM pg_advisory_xact_lock({SEATS_LOCK_KEY}))"
 TAKE_SEAT = select(Reservation).from_statement(
     text(f"""
         WITH workshop AS (
             UPDATE sessions SET reserved_count = reserved_count + 1
-            WHERE {IS_LOCKED} AND id = :session_id AND reserved_count < capacity
+            WHERE {LOCK_CONDITION} AND id = :session_id AND reserved_count < capacity
                 AND status = 'scheduled' AND start > :now
             RETURNING id, tstzrange(start, "end") AS during
         ), star AS (
@@ -57,7 +57,7 @@ TAKE_SEAT = select(Reservation).from_statement(
 FREE_SEAT = text(f"""
     WITH seat AS (
         UPDATE reservations SET status = 'cancelled'
-        WHERE {IS_LOCKED}
+        WHERE {LOCK_CONDITION}
             AND user_id = :user_id AND session_id = :session_id AND status = 'confirmed'
         RETURNING session_id
     ), star AS (

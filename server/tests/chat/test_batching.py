@@ -9,14 +9,14 @@ from tests.support.coalescing import wait_until_idle
 
 @pytest.fixture
 def batches(monkeypatch):
-    """Make the worker count as crowded, and record its message batches instead of sending them."""
+    """Lower the batching threshold, and record the message batches instead of sending them."""
     recorded_batches = []
     monkeypatch.setattr(managers, "MIN_BATCHED_SOCKET_COUNT", 2)
     monkeypatch.setattr(socketio.server.manager.message_batcher, "flush", recorded_batches.append)
     return recorded_batches
 
 
-def test_crowded_worker_batches_general(batches, author, reader):
+def test_general_is_batched_above_the_socket_threshold(batches, author, reader):
     message = author.post_message("Public")
     wait_until_idle(socketio.server.manager.message_batcher)
 
@@ -24,7 +24,7 @@ def test_crowded_worker_batches_general(batches, author, reader):
     assert reader.socket.get_payloads("message:new") == []
 
 
-def test_crowded_worker_sends_a_direct_message_at_once(batches, author, reader):
+def test_direct_message_is_not_batched_above_the_socket_threshold(batches, author, reader):
     message = author.post_message("Private", author.open_conversation(reader))
 
     assert reader.socket.get_payloads("message:new") == [[message]]

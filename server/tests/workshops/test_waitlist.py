@@ -73,11 +73,11 @@ def test_concurrent_joins_fill_the_free_seats_and_queue_the_rest():
 def test_freed_seat_goes_to_the_waitlist_and_not_to_a_concurrent_request():
     for _ in range(5):
         workshop = WorkshopFactory(capacity=1)
-        holder, waiting_client, *rivals = create_clients(8)
+        holder, waiting_client, *other_clients = create_clients(8)
         reserve_seat(holder, workshop)
         join_waitlist(waiting_client, workshop)
 
-        requests = [partial(reserve_seat, rival, workshop) for rival in rivals]
+        requests = [partial(reserve_seat, other, workshop) for other in other_clients]
         run_concurrently([partial(cancel_seat, holder, workshop), *requests])
 
         assert has_seat(waiting_client, workshop)

@@ -78,7 +78,7 @@ export function OnboardingScreen() {
       contentStyle={styles.content}
       footer={
         <>
-          {/* In the footer, because a small screen has its switch below the fold. */}
+          {/* In the footer, because the switch can be outside the viewport. */}
           <FieldError
             message={
               isLastStep && form.formState.errors.acceptsCodeOfConduct?.message

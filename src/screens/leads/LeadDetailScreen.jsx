@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -120,7 +119,7 @@ function LeadDetail({ entry, isDeleted, navigation }) {
       }
       offlineMessage={t('leads.detail.offline')}
       footer={
-        <Row style={styles.actions}>
+        <Row>
           {entry.userId && !isDeleted && (
             <Button
               fills
@@ -154,7 +153,3 @@ function LeadDetail({ entry, isDeleted, navigation }) {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { alignItems: 'stretch' },
-});

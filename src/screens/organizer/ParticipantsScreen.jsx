@@ -28,7 +28,7 @@ export function ParticipantsScreen({ navigation }) {
   const [isPrinting, setIsPrinting] = useState(false);
   const query = useParticipantSearch(searchText, role);
 
-  // The desk has usually just searched for the person in vain.
+  // A search without results prefills the name or e-mail.
   const addWalkIn = () =>
     navigation.navigate('OrganizerParticipantEditor', {
       searchText: query.data?.length === 0 ? searchText.trim() : '',
